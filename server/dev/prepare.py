@@ -1,0 +1,46 @@
+"""Check the services, then create, migrate and seed the database: `python -m dev.prepare`."""
+
+import sys
+
+import redis
+import typer
+from sqlalchemy import make_url, select
+from sqlalchemy.exc import DBAPIError
+
+from dev.databases import prepare_database
+from dev.seed import SEED_NAMES, SEED_PASSWORD, get_seed_email, seed_group
+from dev.services import create_dev_services
+from dev.settings import load_dev_settings
+from thirdhalf.core.database import open_transaction
+from thirdhalf.core.runtime import configure_runtime
+from thirdhalf.places.importing import import_bundled_places
+from thirdhalf.places.models import Place
+from thirdhalf.users.models import User
+
+
+def prepare_environment(drop_existing: bool = False) -> None:
+    settings = load_dev_settings()
+    database_url, redis_url = str(settings.database_url), str(settings.redis_url)
+    # The string form of `make_url` masks the password.
+    try:
+        redis.Redis.from_url(redis_url, socket_connect_timeout=3).ping()
+    except redis.RedisError:
+        sys.exit(f"Redis is unreachable at {make_url(redis_url)}. Start it or set REDIS_URL.")
+    try:
+        prepare_database(database_url, drop_existing=drop_existing)
+    except DBAPIError as error:
+        reason = str(error.orig).splitlines()[0]
+        sys.exit(f"PostgreSQL is unusable at DATABASE_URL={make_url(database_url)}: {reason}")
+
+    configure_runtime(settings, create_dev_services())
+    with open_transaction() as db:
+        if db.scalar(select(Place.id).limit(1)) is None:
+            import_bundled_places(db)
+        if db.scalar(select(User.id).limit(1)) is None:
+            seed_group(db)
+    print(f"Test logins: {', '.join(map(get_seed_email, SEED_NAMES))}")
+    print(f"Password:    {SEED_PASSWORD}")
+
+
+if __name__ == "__main__":
+    typer.run(prepare_environment)

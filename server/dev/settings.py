@@ -1,0 +1,23 @@
+"""Local defaults for the settings that production requires."""
+
+import os
+
+from sqlalchemy import make_url
+
+from thirdhalf.core.settings import Settings
+
+DEFAULTS = {
+    "DATABASE_URL": "postgresql://localhost/thirdhalf_dev",
+    "REDIS_URL": "redis://localhost:6379/0",
+    "PUBLIC_BASE_URL": "http://localhost:8000",
+    "SECRET_KEY": "development-only-secret-key-0123456789",
+}
+
+
+def load_dev_settings(database_suffix: str | None = None) -> Settings:
+    """`database_suffix`, by default DATABASE_SUFFIX, gives a test run its own database and keys."""
+    values = {name.lower(): os.environ.get(name) or default for name, default in DEFAULTS.items()}
+    url = make_url(values["database_url"])
+    database_name = f"{url.database}{database_suffix or os.environ.get('DATABASE_SUFFIX', '')}"
+    values["database_url"] = url.set(database=database_name).render_as_string(hide_password=False)
+    return Settings(**values, redis_key_prefix=database_name)  # type: ignore[arg-type]

@@ -1,0 +1,7 @@
+"""Development worker: `celery --app dev.worker worker --beat`."""
+
+from dev.services import create_dev_services
+from dev.settings import load_dev_settings
+from thirdhalf.worker import create_worker
+
+app = create_worker(load_dev_settings(), create_dev_services())

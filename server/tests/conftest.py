@@ -1,0 +1,96 @@
+from datetime import UTC, datetime
+
+import pytest
+import time_machine
+from fastapi.testclient import TestClient
+from hypothesis import settings as hypothesis_settings
+from sqlalchemy import text
+
+from dev.databases import prepare_database
+from dev.settings import load_dev_settings
+from tests.support.clients import Guest, create_user
+from tests.support.fakes import RecordingPushSender
+from thirdhalf.core.celery_app import celery_app
+from thirdhalf.core.database import open_transaction
+from thirdhalf.core.models import Model
+from thirdhalf.core.services import Services
+from thirdhalf.main import create_app
+
+hypothesis_settings.register_profile("seeded", derandomize=True, database=None, deadline=None)
+hypothesis_settings.load_profile("seeded")
+
+
+@pytest.fixture(scope="session")
+def settings():
+    test_settings = load_dev_settings(database_suffix="_test")
+    prepare_database(str(test_settings.database_url), drop_existing=True)
+    return test_settings.model_copy(
+        update={
+            "public_base_url": "http://testserver",
+            "app_store_url": "https://apps.example.com/third-half",
+        }
+    )
+
+
+@pytest.fixture(scope="session")
+def services():
+    return Services(push_sender=RecordingPushSender())
+
+
+@pytest.fixture(scope="session")
+def app(settings, services):
+    celery_app.conf.task_always_eager = True
+    return create_app(settings, services)
+
+
+@pytest.fixture(autouse=True)
+def reset_state(app, services):
+    services.push_sender.deliveries.clear()
+    # A single statement checks the foreign keys once, at its end, and is faster than TRUNCATE.
+    deletions = [f"deleted_{name} AS (DELETE FROM {name})" for name in Model.metadata.tables]
+    with open_transaction() as db:
+        db.execute(text(f"WITH {', '.join(deletions)} SELECT 1"))
+
+
+@pytest.fixture(autouse=True)
+def clock():
+    with time_machine.travel(datetime(2027, 1, 10, 12, tzinfo=UTC)) as traveller:
+        yield traveller
+
+
+@pytest.fixture
+def push_sender(services):
+    return services.push_sender
+
+
+@pytest.fixture
+def client(app):
+    return TestClient(app)
+
+
+@pytest.fixture
+def organiser(app):
+    return create_user(app, "Léa")
+
+
+@pytest.fixture
+def stranger(app):
+    return create_user(app, "Tom")
+
+
+@pytest.fixture
+def session(organiser):
+    """A private padel session in Paris with slots on 8 and 9 July 2027."""
+    return organiser.create_session()
+
+
+@pytest.fixture
+def member(app, session):
+    user = create_user(app, "Noor")
+    user.join_session(session)
+    return user
+
+
+@pytest.fixture
+def guest(app):
+    return Guest(app)

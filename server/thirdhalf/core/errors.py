@@ -1,0 +1,33 @@
+"""Domain exceptions. `code` is stable, and clients map it to their own text."""
+
+from typing import ClassVar
+
+
+class DomainError(Exception):
+    status: ClassVar[int]
+
+    def __init__(self, code: str, message: str, *, field: str | None = None) -> None:
+        super().__init__(message)
+        self.code = code
+        self.message = message
+        self.field = field
+
+
+class UnauthorizedError(DomainError):
+    status = 401
+
+
+class ForbiddenError(DomainError):
+    status = 403
+
+
+class NotFoundError(DomainError):
+    status = 404
+
+
+class ConflictError(DomainError):
+    status = 409
+
+
+class InvalidInputError(DomainError):
+    status = 422

@@ -1,0 +1,35 @@
+"""Socket.IO room names and event publishing, for API and worker processes."""
+
+from collections.abc import Iterable
+from uuid import UUID
+
+from sqlalchemy.orm import Session
+
+from thirdhalf.core.database import run_after_commit
+from thirdhalf.core.runtime import get_runtime
+from thirdhalf.core.schemas import Schema
+
+
+def get_user_room(user_id: UUID) -> str:
+    return f"user:{user_id}"
+
+
+def get_member_room(room_type: str, resource_id: UUID, user_id: UUID) -> str:
+    """Return one member's partition of a resource's room.
+
+    Publishers address the partitions of the current members, so a former member's open socket
+    receives nothing, whichever process holds it.
+    """
+    return f"{room_type}:{resource_id}:{user_id}"
+
+
+def emit_event(*, name: str, payload: Schema, rooms: list[str]) -> None:
+    # An empty room list must not reach RedisManager, which can treat it as a broadcast.
+    if rooms:
+        get_runtime().event_manager.emit(name, payload.model_dump(mode="json"), room=rooms)
+
+
+def publish_event(db: Session, *, name: str, payload: Schema, rooms: Iterable[str]) -> None:
+    """Emit the event once the transaction of `db` has committed."""
+    room_names = list(rooms)
+    run_after_commit(db, lambda: emit_event(name=name, payload=payload, rooms=room_names))

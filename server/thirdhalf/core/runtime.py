@@ -1,0 +1,72 @@
+"""The settings, services and connections of this process, set once by its entry point."""
+
+from dataclasses import dataclass
+
+from socketio import RedisManager
+from sqlalchemy import URL, Engine, create_engine, make_url
+
+from thirdhalf.core.celery_app import configure_celery
+from thirdhalf.core.services import Services
+from thirdhalf.core.settings import Settings
+
+DATABASE_POOL_SIZE = 20
+REDIS_TIMEOUT_SECONDS = 1
+
+
+@dataclass(frozen=True)
+class Runtime:
+    settings: Settings
+    services: Services
+    engine: Engine
+    event_manager: RedisManager
+
+
+_runtime: Runtime | None = None
+
+
+def build_driver_url(database_url: str) -> URL:
+    return make_url(database_url).set(drivername="postgresql+psycopg")
+
+
+def get_event_channel(settings: Settings) -> str:
+    return f"{settings.redis_key_prefix}:socketio"
+
+
+def configure_runtime(settings: Settings, services: Services) -> None:
+    global _runtime
+    redis_options = {
+        "socket_timeout": REDIS_TIMEOUT_SECONDS,
+        "socket_connect_timeout": REDIS_TIMEOUT_SECONDS,
+    }
+    _runtime = Runtime(
+        settings=settings,
+        services=services,
+        engine=create_engine(
+            build_driver_url(str(settings.database_url)),
+            pool_size=DATABASE_POOL_SIZE,
+            max_overflow=0,
+            hide_parameters=True,
+            connect_args={"options": "-c timezone=UTC"},
+        ),
+        event_manager=RedisManager(
+            str(settings.redis_url),
+            channel=get_event_channel(settings),
+            write_only=True,
+            redis_options=redis_options,
+        ),
+    )
+    configure_celery(settings)
+
+
+def get_runtime() -> Runtime:
+    if _runtime is None:
+        raise RuntimeError("configure_runtime(settings, services) has not been called")
+    return _runtime
+
+
+def get_settings() -> Settings:
+    return get_runtime().settings
+
+
+def get_services() -> Services:
+    return get_runtime().services

@@ -1,0 +1,51 @@
+"""API entry point: `uvicorn --factory thirdhalf.main:create_production_app`."""
+
+from fastapi import APIRouter, FastAPI
+from fastapi.middleware.gzip import GZipMiddleware
+from pydantic.alias_generators import to_camel
+
+from thirdhalf.auth.routes import router as auth_router
+from thirdhalf.core.error_handlers import ErrorBody, add_error_handlers
+from thirdhalf.core.health import router as health_router
+from thirdhalf.core.runtime import configure_runtime
+from thirdhalf.core.services import Services
+from thirdhalf.core.settings import Settings
+from thirdhalf.notifications.routes import router as notifications_router
+from thirdhalf.places.routes import router as places_router
+from thirdhalf.production_services import create_production_services
+from thirdhalf.profiles.routes import router as profiles_router
+from thirdhalf.sessions.routes import router as sessions_router
+from thirdhalf.sockets.server import create_socket_app
+from thirdhalf.web_pages.rendering import static_files
+from thirdhalf.web_pages.session_routes import router as session_page_router
+
+api_router = APIRouter(responses={"4XX": {"model": ErrorBody}})
+api_router.include_router(health_router)
+api_router.include_router(auth_router)
+api_router.include_router(profiles_router)
+api_router.include_router(notifications_router)
+api_router.include_router(places_router)
+api_router.include_router(sessions_router)
+
+
+def create_app(settings: Settings, services: Services) -> FastAPI:
+    configure_runtime(settings, services)
+    app = FastAPI(
+        title="Third Half",
+        version="0.1.0",
+        # The documentation pages load scripts from a third party.
+        docs_url=None,
+        redoc_url=None,
+        generate_unique_id_function=lambda route: to_camel(route.name),
+    )
+    add_error_handlers(app)
+    app.add_middleware(GZipMiddleware, compresslevel=5)
+    app.include_router(api_router)
+    app.include_router(session_page_router, include_in_schema=False)
+    app.mount("/static", static_files)
+    app.mount("/socket.io", create_socket_app(settings))
+    return app
+
+
+def create_production_app() -> FastAPI:
+    return create_app(Settings(), create_production_services())

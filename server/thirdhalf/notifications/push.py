@@ -1,0 +1,52 @@
+"""Push tokens and the delivery of stored notifications."""
+
+from uuid import UUID
+
+from sqlalchemy import func, select, update
+from sqlalchemy.orm import Session
+
+from thirdhalf.auth.models import Login
+from thirdhalf.core.clock import get_now
+from thirdhalf.core.events import emit_event, get_user_room
+from thirdhalf.core.runtime import get_services
+from thirdhalf.core.services import PushMessage
+from thirdhalf.notifications.models import Notification
+
+PUSH_BATCH_SIZE = 100
+
+
+class SocketPushSender:
+    """Delivers to the user's connected devices, which needs no push vendor."""
+
+    def send_message(self, *, user_id: UUID, push_tokens: list[str], message: PushMessage) -> None:
+        emit_event(name="notification:new", payload=message, rooms=[get_user_room(user_id)])
+
+
+def set_push_token(db: Session, *, login_id: UUID, push_token: str) -> None:
+    """Assign `push_token` to `login_id` only: a device belongs to its latest sign-in."""
+    db.execute(update(Login).where(Login.push_token == push_token).values(push_token=None))
+    db.execute(update(Login).where(Login.id == login_id).values(push_token=push_token))
+
+
+def push_next_batch(db: Session) -> int:
+    """Send the oldest unsent notifications that no other worker holds; return their count."""
+    token_array = (
+        select(func.array_agg(Login.push_token))
+        .where(Login.user_id == Notification.user_id, Login.push_token.is_not(None))
+        .scalar_subquery()
+    )
+    rows = db.execute(
+        select(Notification, token_array)
+        .where(Notification.pushed_at.is_(None))
+        .order_by(Notification.created_at)
+        .limit(PUSH_BATCH_SIZE)
+        .with_for_update(of=Notification, skip_locked=True)
+    ).all()
+    for notification, push_tokens in rows:
+        get_services().push_sender.send_message(
+            user_id=notification.user_id,
+            push_tokens=[str(token) for token in push_tokens or []],
+            message=PushMessage.model_validate(notification, from_attributes=True),
+        )
+        notification.pushed_at = get_now()
+    return len(rows)

@@ -1,0 +1,18 @@
+from typing import Any
+
+from geoalchemy2 import Geography
+from sqlalchemy import ColumnElement, Computed, func
+from sqlalchemy.orm import MappedColumn, mapped_column
+
+
+def define_location_column(*, lat_column: str, lon_column: str) -> MappedColumn[Any]:
+    """Return a geography column that PostgreSQL derives from two coordinate columns."""
+    return mapped_column(
+        Geography("POINT", srid=4326, spatial_index=False),
+        Computed(f"ST_Point({lon_column}, {lat_column}, 4326)::geography", persisted=True),
+        deferred=True,
+    )
+
+
+def build_point(*, lat: float, lon: float) -> ColumnElement[Any]:
+    return func.geography(func.ST_Point(lon, lat, 4326))

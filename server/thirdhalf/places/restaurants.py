@@ -1,0 +1,44 @@
+from dataclasses import dataclass
+
+from sqlalchemy import Float, func, select
+from sqlalchemy.orm import Session
+
+from thirdhalf.places.geography import build_point
+from thirdhalf.places.models import IS_RESTAURANT, Place
+
+SEARCH_RADII_METERS = (1500, 5000)
+MAX_RESTAURANT_COUNT = 10
+
+
+@dataclass(frozen=True)
+class NearbyRestaurant:
+    place: Place
+    distance_meters: int
+
+
+def find_nearby_restaurants(db: Session, *, lat: float, lon: float) -> list[NearbyRestaurant]:
+    """Return the nearest restaurants inside the first search radius that contains any."""
+    origin = build_point(lat=lat, lon=lon)
+    distance = Place.location.op("<->", return_type=Float[float]())(origin)
+    for radius_meters in SEARCH_RADII_METERS:
+        rows = db.execute(
+            select(Place, distance)
+            .where(IS_RESTAURANT, func.ST_DWithin(Place.location, origin, radius_meters))
+            .order_by(distance)
+            .limit(MAX_RESTAURANT_COUNT)
+        ).all()
+        if rows:
+            return [NearbyRestaurant(place, round(meters)) for place, meters in rows]
+    return []
+
+
+def format_distance(distance_meters: int) -> str:
+    rounded_meters = max(10, round(distance_meters, -1))
+    return f"{rounded_meters} m" if rounded_meters < 1000 else f"{distance_meters / 1000:.1f} km"
+
+
+def format_address(restaurant: NearbyRestaurant) -> str:
+    """Return street and town, with the distance instead of an unknown street."""
+    place = restaurant.place
+    street = place.street_address or f"{format_distance(restaurant.distance_meters)} away"
+    return f"{street}, {place.locality}" if place.locality else street

@@ -1,0 +1,9 @@
+from fastapi import APIRouter
+
+from thirdhalf.sessions.routes import lifecycle, participants, restaurants, slots
+
+router = APIRouter(tags=["sessions"])
+router.include_router(participants.router)
+router.include_router(lifecycle.router)
+router.include_router(slots.router)
+router.include_router(restaurants.router)

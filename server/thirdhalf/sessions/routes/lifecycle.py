@@ -1,0 +1,80 @@
+from typing import Annotated
+from uuid import UUID
+
+from fastapi import APIRouter, Query
+
+from thirdhalf.auth.dependencies import CurrentUser
+from thirdhalf.core.database import open_transaction
+from thirdhalf.sessions import creation, lifecycle, listing
+from thirdhalf.sessions.access import SessionNotFoundError, get_organised_session
+from thirdhalf.sessions.detail import get_session_detail
+from thirdhalf.sessions.models import OPEN_STATUSES, Visibility
+from thirdhalf.sessions.request_schemas import (
+    FinaliseRequest,
+    LockRequest,
+    SessionCreateRequest,
+    SessionListQuery,
+    ShareCodeInput,
+)
+from thirdhalf.sessions.response_schemas import SessionDetail, SessionPage
+from thirdhalf.sessions.share_codes import resolve_share_code
+
+router = APIRouter(prefix="/sessions")
+
+
+@router.post("", status_code=201)
+def create_session(body: SessionCreateRequest, user: CurrentUser) -> SessionDetail:
+    with open_transaction() as db:
+        creation.create_session(db, organiser_id=user.id, request=body)
+        return get_session_detail(db, session_id=body.id, user_id=user.id)
+
+
+@router.get("")
+def list_sessions(query: Annotated[SessionListQuery, Query()], user: CurrentUser) -> SessionPage:
+    with open_transaction() as db:
+        return listing.list_member_sessions(db, user_id=user.id, query=query)
+
+
+@router.get("/preview")
+def preview_session(
+    share_code: Annotated[ShareCodeInput, Query(alias="shareCode")], user: CurrentUser
+) -> SessionDetail:
+    """Return the session behind a share code, without joining it."""
+    with open_transaction() as db:
+        session_id = resolve_share_code(db, text=share_code)
+        return get_session_detail(db, session_id=session_id, user_id=user.id)
+
+
+@router.get("/{session_id}")
+def get_session(session_id: UUID, user: CurrentUser) -> SessionDetail:
+    """Return a session of the caller, or the preview of an open public one."""
+    with open_transaction() as db:
+        session = get_session_detail(db, session_id=session_id, user_id=user.id)
+    is_open_to_all = session.visibility == Visibility.PUBLIC and session.status in OPEN_STATUSES
+    if session.viewer_participant_id is None and not is_open_to_all:
+        raise SessionNotFoundError(session_id)
+    return session
+
+
+@router.post("/{session_id}/lock")
+def lock_session(session_id: UUID, body: LockRequest, user: CurrentUser) -> SessionDetail:
+    with open_transaction() as db:
+        session = get_organised_session(db, session_id=session_id, user_id=user.id)
+        lifecycle.lock_session(db, session=session, slot_id=body.slot_id)
+        return get_session_detail(db, session_id=session_id, user_id=user.id)
+
+
+@router.post("/{session_id}/finalise")
+def finalise_session(session_id: UUID, body: FinaliseRequest, user: CurrentUser) -> SessionDetail:
+    with open_transaction() as db:
+        session = get_organised_session(db, session_id=session_id, user_id=user.id)
+        lifecycle.finalise_session(db, session=session, option_id=body.option_id)
+        return get_session_detail(db, session_id=session_id, user_id=user.id)
+
+
+@router.post("/{session_id}/cancel")
+def cancel_session(session_id: UUID, user: CurrentUser) -> SessionDetail:
+    with open_transaction() as db:
+        session = get_organised_session(db, session_id=session_id, user_id=user.id)
+        lifecycle.cancel_session(db, session=session, actor_id=user.id)
+        return get_session_detail(db, session_id=session_id, user_id=user.id)

@@ -1,0 +1,47 @@
+from uuid import UUID
+
+from fastapi import APIRouter
+
+from thirdhalf.auth.dependencies import CurrentUser
+from thirdhalf.core.database import open_transaction
+from thirdhalf.sessions import participants
+from thirdhalf.sessions.access import get_member, get_organised_session, get_session_for_update
+from thirdhalf.sessions.detail import get_session_detail
+from thirdhalf.sessions.request_schemas import JoinRequest
+from thirdhalf.sessions.response_schemas import SessionDetail
+from thirdhalf.sessions.share_codes import resolve_share_code
+
+router = APIRouter(prefix="/sessions")
+
+
+@router.post("/join")
+def join_session(body: JoinRequest, user: CurrentUser) -> SessionDetail:
+    with open_transaction() as db:
+        session_id = resolve_share_code(db, text=body.share_code)
+        session = get_session_for_update(db, session_id=session_id)
+        participants.join_session(db, session=session, user_id=user.id, share_code=body.share_code)
+        return get_session_detail(db, session_id=session_id, user_id=user.id)
+
+
+@router.post("/{session_id}/join")
+def join_public_session(session_id: UUID, user: CurrentUser) -> SessionDetail:
+    with open_transaction() as db:
+        session = get_session_for_update(db, session_id=session_id)
+        participants.join_session(db, session=session, user_id=user.id, share_code=None)
+        return get_session_detail(db, session_id=session_id, user_id=user.id)
+
+
+@router.post("/{session_id}/leave", status_code=204)
+def leave_session(session_id: UUID, user: CurrentUser) -> None:
+    with open_transaction() as db:
+        session = get_session_for_update(db, session_id=session_id)
+        member = get_member(db, session_id=session_id, user_id=user.id)
+        participants.delete_participant(db, session=session, participant=member)
+
+
+@router.delete("/{session_id}/participants/{participant_id}")
+def remove_participant(session_id: UUID, participant_id: UUID, user: CurrentUser) -> SessionDetail:
+    with open_transaction() as db:
+        session = get_organised_session(db, session_id=session_id, user_id=user.id)
+        participants.remove_participant(db, session=session, participant_id=participant_id)
+        return get_session_detail(db, session_id=session_id, user_id=user.id)

@@ -1,0 +1,52 @@
+"""Periodic status transitions."""
+
+from collections.abc import Callable
+from datetime import timedelta
+from functools import partial
+
+from sqlalchemy import ColumnElement, and_, exists, func, select
+
+from thirdhalf.core.celery_app import celery_app
+from thirdhalf.core.clock import get_now
+from thirdhalf.core.database import open_transaction
+from thirdhalf.sessions.access import get_session_for_update
+from thirdhalf.sessions.lifecycle import cancel_session, complete_session
+from thirdhalf.sessions.models import SCHEDULED_STATUSES, SessionStatus, Slot, SportSession
+
+UNLOCKED_SESSION_TIMEOUT = timedelta(days=7)
+
+
+def apply_transition(*, condition: ColumnElement[bool], transition: Callable[..., None]) -> None:
+    """Call `transition(db, session=...)` for each session that matches `condition`.
+
+    Each session has its own transaction, which rechecks `condition` under the row lock.
+    """
+    select_due_ids = select(SportSession.id).where(condition)
+    with open_transaction() as db:
+        session_ids = db.scalars(select_due_ids).all()
+    for session_id in session_ids:
+        with open_transaction() as db:
+            session = get_session_for_update(db, session_id=session_id)
+            if db.scalar(select_due_ids.where(SportSession.id == session_id)):
+                transition(db, session=session)
+
+
+@celery_app.task
+def complete_ended_sessions() -> None:
+    slot_end = Slot.start + func.make_interval(0, 0, 0, 0, 0, Slot.duration_min)
+    has_ended = exists().where(Slot.id == SportSession.locked_slot_id, slot_end <= get_now())
+    apply_transition(
+        condition=and_(SportSession.status.in_(SCHEDULED_STATUSES), has_ended),
+        transition=complete_session,
+    )
+
+
+@celery_app.task
+def cancel_expired_sessions() -> None:
+    has_recent_slot = exists().where(
+        Slot.session_id == SportSession.id, Slot.start > get_now() - UNLOCKED_SESSION_TIMEOUT
+    )
+    apply_transition(
+        condition=and_(SportSession.status == SessionStatus.VOTING, ~has_recent_slot),
+        transition=partial(cancel_session, actor_id=None),
+    )

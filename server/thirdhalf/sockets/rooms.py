@@ -1,0 +1,22 @@
+"""Authorisation of the rooms that a client asks to join."""
+
+from typing import Literal
+from uuid import UUID
+
+from thirdhalf.core.database import open_transaction
+from thirdhalf.core.schemas import Schema
+from thirdhalf.sessions.access import get_member_revision
+
+
+class RoomRequest(Schema):
+    type: Literal["session"]
+    id: UUID
+
+
+def authorise_room(*, room: RoomRequest, user_id: UUID) -> dict[str, int]:
+    """Return the acknowledgement of a join, or raise a `DomainError` for a non-member.
+
+    The revision tells the client whether the session changed before the join took effect.
+    """
+    with open_transaction() as db:
+        return {"revision": get_member_revision(db, session_id=room.id, user_id=user_id)}

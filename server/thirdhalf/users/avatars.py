@@ -1,0 +1,18 @@
+from uuid import UUID
+
+from pydantic import Field
+
+from thirdhalf.core.schemas import Schema
+from thirdhalf.core.text import get_initial
+
+AVATAR_COLOR_COUNT = 6
+
+
+class Avatar(Schema):
+    initial: str = Field(description="First grapheme of the display name.")
+    color_index: int = Field(description="Index into the six avatar colours.")
+
+
+def build_avatar(*, owner_id: UUID, display_name: str) -> Avatar:
+    """`owner_id` is the user id, or the participant id of a guest."""
+    return Avatar(initial=get_initial(display_name), color_index=owner_id.int % AVATAR_COLOR_COUNT)

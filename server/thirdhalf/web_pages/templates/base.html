@@ -1,0 +1,17 @@
+<!doctype html>
+<html lang="en">
+<head>
+  <meta charset="utf-8">
+  <meta name="viewport" content="width=device-width, initial-scale=1">
+  <meta name="robots" content="noindex">
+  <meta name="referrer" content="no-referrer">
+  <meta name="color-scheme" content="light dark">
+  <title>{% block title %}{% endblock %} · Third Half</title>
+  <link rel="icon" href="/static/mark.svg">
+  {% block head %}{% endblock %}
+  <style>{% include "base.css" %}{% block styles %}{% endblock %}</style>
+</head>
+<body>
+{% block body %}{% endblock %}
+</body>
+</html>

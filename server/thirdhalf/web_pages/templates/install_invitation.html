@@ -1,0 +1,9 @@
+<aside class="install">
+  <img src="/static/mark.svg" alt="" width="44" height="44">
+  <div>
+    <h2>Get the Third Half app</h2>
+    <p class="secondary small">Keep your tickets and organise your own games. Free, with no ads. Join this one with code <b>{{ view.share_code }}</b>.</p>
+    {% if settings.app_store_url %}<a class="link" href="{{ settings.app_store_url }}">App Store</a>{% endif %}
+    {% if settings.play_store_url %}<a class="link" href="{{ settings.play_store_url }}">Google Play</a>{% endif %}
+  </div>
+</aside>
