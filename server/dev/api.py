@@ -1,5 +1,8 @@
 """Development API: `uvicorn dev.api:app`."""
 
+import os
+import re
+
 from fastapi.middleware.cors import CORSMiddleware
 
 from dev.services import create_dev_services
@@ -9,7 +12,7 @@ from thirdhalf.main import create_app
 # Metro serves the browser preview from another origin. Phones need no CORS headers.
 app = CORSMiddleware(
     create_app(load_dev_settings(), create_dev_services()),
-    allow_origin_regex=r"http://(localhost|127\.0\.0\.1):\d+",
+    allow_origin_regex=rf"http://{re.escape(os.environ.get('BIND_ADDRESS', '127.0.0.1'))}:\d+",
     allow_methods=["*"],
     allow_headers=["*"],
 )

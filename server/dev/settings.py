@@ -9,7 +9,7 @@ from thirdhalf.core.settings import Settings
 DEFAULTS = {
     "DATABASE_URL": "postgresql://localhost/thirdhalf_dev",
     "REDIS_URL": "redis://localhost:6379/0",
-    "PUBLIC_BASE_URL": "http://localhost:8000",
+    "PUBLIC_BASE_URL": "http://127.0.0.1:8000",
     "SECRET_KEY": "development-only-secret-key-0123456789",
 }
 

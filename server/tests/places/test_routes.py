@@ -29,6 +29,13 @@ def test_search_ranks_nearer_places_first(organiser):
     assert search_names(organiser, "padel", **ORIGIN) == ["Padel Near", "Padel Middle", "Padel Far"]
 
 
+def test_typo_ranks_a_nearby_place_above_a_more_similar_distant_one(organiser):
+    create_place("Teni", kind=PlaceKind.TOWN, meters_north=900_000)
+    create_place("Kaisaniemen tenniskentät", kind=PlaceKind.VENUE)
+
+    assert search_names(organiser, "tenis", **ORIGIN) == ["Kaisaniemen tenniskentät", "Teni"]
+
+
 def test_search_without_a_location_ranks_larger_towns_first(organiser):
     create_place("Londerzeel", kind=PlaceKind.TOWN, population=17_000)
     create_place("London", kind=PlaceKind.TOWN, population=9_000_000)

@@ -1,6 +1,6 @@
 import pytest
 
-from tests.support.clients import Guest
+from tests.support.clients import Guest, build_slots
 
 
 def test_page_sets_an_http_only_guest_cookie(guest, session):
@@ -27,6 +27,12 @@ def test_link_preview_gives_sport_spot_and_wall_times(guest, session):
 
     assert '"og:title" content="Padel at Riverside Club"' in html
     assert '"og:description" content="Thu 8 Jul, 19:00 or Fri 9 Jul, 18:30 (Paris time).' in html
+
+
+def test_slot_after_midnight_keeps_its_day_at_the_spot(organiser, guest):
+    session = organiser.create_session(slots=build_slots("2027-07-09T00:30:00"))
+
+    assert "Fri 9 Jul, 00:30 (Paris time)" in guest.get_page(session).text
 
 
 def test_visitor_sees_no_voter_names(member, guest, session):

@@ -80,8 +80,12 @@ def select_typo_matches(query: str, origin: Origin) -> AnySelect:
     return (
         select_spots(origin)
         .where(Place.search_text.op("%>")(search_key))
-        # Similarity is rounded to steps of 0.2, so distance decides between similar names.
-        .order_by(func.floor(name_similarity * 5).desc(), build_weighted_distance(origin))
+        .order_by(
+            (build_distance(origin) <= NEARBY_RADIUS_METERS).desc(),
+            # Similarity is rounded to steps of 0.2, so distance decides between similar names.
+            func.floor(name_similarity * 5).desc(),
+            build_weighted_distance(origin),
+        )
     )
 
 

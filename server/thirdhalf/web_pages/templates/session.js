@@ -43,7 +43,9 @@ function replaceRegion(nextRegion) {
   regionSources.set(nextRegion.id, nextRegion.innerHTML);
   region.replaceChildren(...nextRegion.childNodes);
   if (!matchMedia('(prefers-reduced-motion)').matches) {
-    region.querySelector('.bar-fill')?.animate([{ width: previousWidth, offset: 0 }], BAR_ANIMATION_MS);
+    region
+      .querySelector('.bar-fill')
+      ?.animate([{ width: previousWidth, offset: 0 }], BAR_ANIMATION_MS);
   }
 }
 
@@ -69,7 +71,9 @@ function updatePage(nextPage, { isSubmission }) {
     replacePage(nextPage);
   } else {
     // A refresh keeps an unsaved selection and the feedback on it.
-    nextPage.querySelectorAll(isSubmission ? '[data-region]' : '[data-region=""]').forEach(replaceRegion);
+    nextPage
+      .querySelectorAll(isSubmission ? '[data-region]' : '[data-region=""]')
+      .forEach(replaceRegion);
     if (isSubmission || getForm()?.dataset.state === 'saved') {
       copyFormState(getForm(nextPage));
     }
@@ -80,8 +84,13 @@ function updatePage(nextPage, { isSubmission }) {
 /** Resolves to the response's page element, or to null after a network or server failure. */
 async function fetchPage(url, options) {
   try {
-    const response = await fetch(url, { ...options, signal: AbortSignal.timeout?.(REQUEST_TIMEOUT_MS) });
-    return new DOMParser().parseFromString(await response.text(), 'text/html').getElementById('page');
+    const response = await fetch(url, {
+      ...options,
+      signal: AbortSignal.timeout?.(REQUEST_TIMEOUT_MS),
+    });
+    return new DOMParser()
+      .parseFromString(await response.text(), 'text/html')
+      .getElementById('page');
   } catch {
     return null;
   }
