@@ -1,0 +1,10 @@
+jest.mock('react-native-keyboard-controller', () =>
+  require('react-native-keyboard-controller/jest'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('socket.io-client', () => ({ io: jest.fn(require('./fakeSocket').createFakeSocket) }));
+
+require('react-native-reanimated').setUpTests();

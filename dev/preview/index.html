@@ -1,0 +1,48 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover" />
+    <title>Third Half preview</title>
+    <link rel="icon" href="{API_URL}/static/mark.svg" />
+    <style>
+      /* FONT_FACES */
+      html,
+      body,
+      #root {
+        height: 100%;
+        margin: 0;
+        overflow: hidden;
+        touch-action: pan-y;
+      }
+      #root {
+        display: flex;
+        flex-direction: column;
+      }
+      input,
+      textarea {
+        outline: none;
+      }
+      dialog {
+        width: 280px;
+        border: 0;
+        border-radius: 16px;
+        font-family: system-ui, sans-serif;
+        overflow-wrap: anywhere;
+        white-space: pre-line;
+      }
+      dialog img {
+        width: 100%;
+      }
+      dialog button {
+        min-height: 44px;
+        margin-right: 8px;
+        padding: 0 16px;
+      }
+    </style>
+  </head>
+  <body>
+    <div id="root" data-api-url="{API_URL}"></div>
+    <script src="/dev/preview/index.bundle?platform=web&dev={IS_DEV_BUNDLE}&minify=false"></script>
+  </body>
+</html>

@@ -1,0 +1,69 @@
+import { ActivityIndicator, StyleSheet } from 'react-native';
+
+import { radii, sizes, spacing } from '../theme/theme';
+import { useTheme } from '../theme/ThemeContext';
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+const VARIANT_COLORS = {
+  primary: { fill: 'primary', border: 'primary', content: 'onPrimary' },
+  secondary: { fill: 'inset', border: 'border', content: 'text' },
+  destructive: { fill: 'errorFill', border: 'errorFill', content: 'error' },
+  link: { fill: 'transparent', border: 'transparent', content: 'accent' },
+};
+
+export function Button({
+  label,
+  icon,
+  trailingIcon,
+  variant = 'primary',
+  isPill = false,
+  isLoading = false,
+  disabled = false,
+  style,
+  ...touchableProps
+}) {
+  const { colors } = useTheme();
+  const { fill, border, content } = VARIANT_COLORS[variant];
+
+  return (
+    <Touchable
+      aria-label={label}
+      aria-busy={isLoading}
+      disabled={disabled || isLoading}
+      style={[
+        styles.button,
+        { backgroundColor: colors[fill], borderColor: colors[border] },
+        isPill && styles.pill,
+        disabled && styles.disabled,
+        style,
+      ]}
+      {...touchableProps}
+    >
+      {isLoading && <ActivityIndicator color={colors[content]} />}
+      {icon && !isLoading && <Icon name={icon} color={content} />}
+      <Text variant="label" weight="bold" color={content} align="center" style={styles.label}>
+        {label}
+      </Text>
+      {trailingIcon && <Icon name={trailingIcon} color={content} />}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+    minHeight: sizes.control,
+    paddingHorizontal: spacing.gutter,
+    paddingVertical: spacing.xs,
+    borderRadius: radii.control,
+    borderWidth: 1,
+  },
+  pill: { borderRadius: radii.full },
+  disabled: { opacity: 0.45 },
+  label: { flexShrink: 1 },
+});

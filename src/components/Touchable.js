@@ -1,0 +1,14 @@
+import { Pressable, StyleSheet } from 'react-native';
+
+/** The base of every control: a button that dims while it is pressed. */
+export function Touchable({ style, ...pressableProps }) {
+  return (
+    <Pressable
+      role="button"
+      style={({ pressed }) => [style, pressed && styles.pressed]}
+      {...pressableProps}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ pressed: { opacity: 0.7 } });

@@ -1,0 +1,38 @@
+/** Thunks that keep the keychain, the API client, the query cache and the store consistent. */
+import { setApiToken } from '../../api/client';
+import { getAccountKey } from '../profile/profileQueries';
+import { selectUserId, signedIn, signedOut } from './authSlice';
+
+export function startLogin({ token, user }) {
+  return async (dispatch, getState, { services, queryClient }) => {
+    await services.secureStorage.setToken(token);
+    setApiToken(token);
+    queryClient.setQueryData(getAccountKey(user.id), user);
+    dispatch(signedIn(user.id));
+  };
+}
+
+export function endLogin() {
+  return async (dispatch, getState, { services, queryClient }) => {
+    setApiToken(null);
+    dispatch(signedOut());
+    queryClient.clear();
+    await services.secureStorage.deleteToken();
+  };
+}
+
+export function restoreLogin() {
+  return async (dispatch, getState, { services }) => {
+    // The iOS keychain outlives an uninstall, so a token without a stored user id is ignored.
+    if (!selectUserId(getState())) {
+      return;
+    }
+    // An unreadable keychain entry is equivalent to none: the user signs in again.
+    const token = await services.secureStorage.getToken().catch(() => null);
+    if (token) {
+      setApiToken(token);
+    } else {
+      dispatch(signedOut());
+    }
+  };
+}

@@ -1,0 +1,9 @@
+import { Text } from '../../../components/Text';
+
+export function PlaceCredit() {
+  return (
+    <Text variant="tiny" color="textSecondary" align="center">
+      Places © OpenStreetMap contributors
+    </Text>
+  );
+}

@@ -1,0 +1,51 @@
+import { StyleSheet, View } from 'react-native';
+
+import { Card } from '../../../components/Card';
+import { IconTile } from '../../../components/IconTile';
+import { Text } from '../../../components/Text';
+import { spacing } from '../../../theme/theme';
+import { joinDetails } from '../../../utils/text';
+import { getCuisineIcon } from '../cuisineIcons';
+
+/** A restaurant's description. `children` follow it. */
+export function RestaurantCard({ option, isSelected, children, ...cardProps }) {
+  const details = joinDetails(
+    option.cuisine,
+    option.walkingMinutes && `${option.walkingMinutes} min walk`,
+    option.rating && `Rated ${option.rating.toFixed(1)}`,
+  );
+  return (
+    <Card isSelected={isSelected} style={styles.card} {...cardProps}>
+      <IconTile
+        icon={getCuisineIcon(option.cuisine)}
+        tone={isSelected ? 'primary' : 'neutral'}
+        size={52}
+      />
+      <View style={styles.text}>
+        <Text variant="label" numberOfLines={2}>
+          {option.name}
+        </Text>
+        <Text variant="small" color="textSecondary">
+          {details || 'Added by the organiser'}
+        </Text>
+        {Boolean(option.address) && (
+          <Text variant="small" color="textSecondary" numberOfLines={1}>
+            {option.address}
+          </Text>
+        )}
+      </View>
+      {children}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    padding: 10,
+    paddingRight: spacing.md,
+  },
+  text: { flex: 1 },
+});

@@ -1,0 +1,79 @@
+import { StyleSheet, View } from 'react-native';
+
+import { AvatarStack } from '../../../../components/AvatarStack';
+import { Card } from '../../../../components/Card';
+import { SportTile } from '../../../../components/SportTile';
+import { Text } from '../../../../components/Text';
+import { spacing } from '../../../../theme/theme';
+import { useTheme } from '../../../../theme/ThemeContext';
+import { formatCount, joinDetails } from '../../../../utils/text';
+import { useTimeFormat } from '../../../../utils/useTimeFormat';
+import { isInOtherTimeZone } from '../../../../utils/wallTime';
+import { useSessionRoom } from '../../sessionEvents';
+import { StatusBadge } from '../StatusBadge';
+
+/** Returns what the viewer has to do next, or null. */
+function getPrompt(summary) {
+  if (summary.status !== 'voting') {
+    return null;
+  }
+  if (summary.futureSlotCount === 0) {
+    return summary.isOrganiser ? 'Offer new times' : null;
+  }
+  return summary.hasVoted ? null : 'Your vote is missing';
+}
+
+function describePlayers({ status, playerCount }) {
+  const suffixes = { voting: 'in the group', cancelled: 'in the group', done: 'played' };
+  return `${playerCount} ${suffixes[status] ?? 'going'}`;
+}
+
+export function SessionCard({ summary, onPress }) {
+  const { colors } = useTheme();
+  const { formatDayAndTime } = useTimeFormat();
+  useSessionRoom(summary.id);
+  const { lockedSlot, futureSlotCount } = summary;
+  const prompt = getPrompt(summary);
+  const details = lockedSlot
+    ? [
+        formatDayAndTime(lockedSlot.localStart),
+        isInOtherTimeZone(lockedSlot) && summary.timeZoneLabel,
+        summary.spotName,
+      ]
+    : [summary.spotName, futureSlotCount > 0 && `${formatCount(futureSlotCount, 'time')} offered`];
+
+  return (
+    <Card style={styles.card} onPress={onPress}>
+      <SportTile sport={summary.sport} width={76} />
+      <View style={styles.body}>
+        <View style={[styles.row, styles.titleRow]}>
+          <Text variant="heading" numberOfLines={1} style={styles.title}>
+            {summary.sport}
+          </Text>
+          <StatusBadge status={summary.status} />
+        </View>
+        <Text variant="small" color="textSecondary" numberOfLines={2}>
+          {joinDetails(...details)}
+        </Text>
+        <View style={styles.row}>
+          <AvatarStack avatars={summary.playerAvatars} ringColor={colors.card} size={22} />
+          <Text
+            variant="small"
+            weight={prompt ? 'bold' : 'regular'}
+            color={prompt ? 'accent' : 'textSecondary'}
+          >
+            {prompt ?? describePlayers(summary)}
+          </Text>
+        </View>
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: 10 },
+  body: { flex: 1, gap: 3 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6 },
+  titleRow: { justifyContent: 'space-between' },
+  title: { flexShrink: 1 },
+});

@@ -1,0 +1,18 @@
+import { setSlotVotes } from '../../sessionApi';
+import { getFutureSlots } from '../../sessionRules';
+import { useOptimisticVotes } from '../../useOptimisticVotes';
+import { SlotList } from './SlotList';
+
+export function SlotVoting({ session }) {
+  const { choices, votedIds, setVotes } = useOptimisticVotes({
+    session,
+    choices: getFutureSlots(session),
+    sendVotes: slotIds => setSlotVotes(session.id, { slotIds }),
+  });
+  const toggleVote = slotId =>
+    setVotes(
+      votedIds.includes(slotId) ? votedIds.filter(id => id !== slotId) : [...votedIds, slotId],
+    );
+
+  return <SlotList session={session} slots={choices} votedIds={votedIds} onToggle={toggleVote} />;
+}

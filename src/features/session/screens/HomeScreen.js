@@ -1,0 +1,85 @@
+import { format } from 'date-fns';
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Button } from '../../../components/Button';
+import { ErrorState } from '../../../components/ErrorState';
+import { IconButton } from '../../../components/IconButton';
+import { Screen } from '../../../components/Screen';
+import { TabHeader } from '../../../components/TabHeader';
+import { shadows, spacing } from '../../../theme/theme';
+import { isolateDirection } from '../../../utils/text';
+import { useAccountQuery } from '../../profile/profileQueries';
+import { HomeEmptyState } from '../components/home/HomeEmptyState';
+import { HomeSkeleton } from '../components/home/HomeSkeleton';
+import { JoinByCodeSheet } from '../components/home/JoinByCodeSheet';
+import { SessionList } from '../components/home/SessionList';
+import { useSessionListQuery } from '../sessionQueries';
+
+function HomeContent({ onCreate, onEnterCode }) {
+  const upcomingQuery = useSessionListQuery('upcoming');
+  const pastQuery = useSessionListQuery('past');
+  const queries = [upcomingQuery, pastQuery];
+
+  const failedQuery = queries.find(query => query.isError && !query.data);
+  if (failedQuery) {
+    return (
+      <ErrorState
+        title="We couldn't load your sessions"
+        query={failedQuery}
+        onRetry={() => queries.forEach(query => query.refetch())}
+      />
+    );
+  }
+  if (queries.some(query => !query.data)) {
+    return <HomeSkeleton />;
+  }
+  if (queries.every(query => query.data.length === 0)) {
+    return <HomeEmptyState onCreate={onCreate} onEnterCode={onEnterCode} />;
+  }
+  return (
+    <>
+      <SessionList upcomingQuery={upcomingQuery} pastQuery={pastQuery} />
+      <Button
+        isPill
+        icon="plus"
+        label="New session"
+        style={styles.floatingButton}
+        onPress={onCreate}
+      />
+    </>
+  );
+}
+
+export function HomeScreen({ navigation }) {
+  const { data: account } = useAccountQuery();
+  const [isCodeSheetOpen, setIsCodeSheetOpen] = useState(false);
+  const openCodeSheet = () => setIsCodeSheetOpen(true);
+
+  return (
+    <Screen>
+      <TabHeader
+        overline={format(new Date(), 'EEEE d MMMM')}
+        title={`Hi, ${isolateDirection(account.displayName)}`}
+      >
+        <IconButton icon="link-variant-plus" label="Join with a code" onPress={openCodeSheet} />
+      </TabHeader>
+      <HomeContent
+        onCreate={() => navigation.navigate('ChooseSport')}
+        onEnterCode={openCodeSheet}
+      />
+      <JoinByCodeSheet isVisible={isCodeSheetOpen} onClose={() => setIsCodeSheetOpen(false)} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  floatingButton: {
+    position: 'absolute',
+    right: spacing.gutter,
+    bottom: spacing.gutter,
+    minHeight: 56,
+    paddingHorizontal: spacing.lg,
+    ...shadows.floating,
+  },
+});

@@ -1,0 +1,113 @@
+import { useRef, useState } from 'react';
+import { useDispatch, useSelector } from 'react-redux';
+
+import { ActionBar } from '../../../components/ActionBar';
+import { ErrorText } from '../../../components/ErrorText';
+import { FormScrollView } from '../../../components/FormScrollView';
+import { Screen } from '../../../components/Screen';
+import { SectionHeader } from '../../../components/SectionHeader';
+import { getSportStyle } from '../../../theme/sportStyles';
+import { SpotField } from '../../place/components/SpotField';
+import { useSpotClock } from '../../place/placeQueries';
+import { StepHeader } from '../components/create/StepHeader';
+import { VisibilityField } from '../components/create/VisibilityField';
+import { SlotEditor } from '../components/slots/SlotEditor';
+import {
+  draftChanged,
+  draftSubmitted,
+  selectDraft,
+  selectPreviousSpot,
+} from '../sessionDraftSlice';
+import { useCreateSessionMutation } from '../sessionQueries';
+import { getSlotErrorCode, MAX_SLOT_COUNT } from '../slotRules';
+
+// Leaves room for the action bar and the first search results under the spot field.
+const KEYBOARD_CLEARANCE = 220;
+
+export function PlanSessionScreen({ navigation }) {
+  const dispatch = useDispatch();
+  const draft = useSelector(selectDraft);
+  const previousSpot = useSelector(selectPreviousSpot);
+  const { sport, slots, spot, visibility } = draft;
+  const { localNow, zoneLabel } = useSpotClock(spot);
+  const mutation = useCreateSessionMutation();
+  const scrollRef = useRef(null);
+  const [hasSubmitted, setHasSubmitted] = useState(false);
+  const errorCodes = slots.map(slot => getSlotErrorCode(slot, { localNow, mutation }));
+  const changeDraft = changes => dispatch(draftChanged(changes));
+
+  function changeSpot(nextSpot) {
+    // The server's verdict on the slots applied to the previous spot's time zone.
+    mutation.reset();
+    changeDraft({ spot: nextSpot });
+  }
+
+  function openShareStep(session) {
+    navigation.reset({
+      index: 1,
+      routes: [
+        navigation.getState().routes[0],
+        { name: 'ShareSession', params: { sessionId: session.id } },
+      ],
+    });
+    setHasSubmitted(false);
+    dispatch(draftSubmitted());
+  }
+
+  function submitDraft() {
+    setHasSubmitted(true);
+    if (slots.length === 0) {
+      scrollRef.current.scrollTo({ y: 0 });
+    } else if (!spot) {
+      scrollRef.current.scrollToEnd();
+    } else {
+      const body = {
+        id: draft.id,
+        sport,
+        slots,
+        visibility,
+        spotName: spot.name,
+        spotLat: spot.lat,
+        spotLon: spot.lon,
+      };
+      mutation.mutate(body, { onSuccess: openShareStep });
+    }
+  }
+
+  return (
+    <Screen>
+      <StepHeader title={sport} stepNumber={2} />
+      <FormScrollView ref={scrollRef} keyboardClearance={KEYBOARD_CLEARANCE}>
+        <SectionHeader title="Offer a few times" hint={zoneLabel} />
+        <SlotEditor
+          slots={slots}
+          errorCodes={errorCodes}
+          localNow={localNow}
+          defaultDurationMin={getSportStyle(sport).durationMin}
+          onChange={nextSlots => changeDraft({ slots: nextSlots })}
+        />
+        <ErrorText message={hasSubmitted && slots.length === 0 && 'Pick at least one time.'} />
+        <SectionHeader title="Where?" />
+        <SpotField
+          spot={spot}
+          fallbackOrigin={previousSpot}
+          error={hasSubmitted && !spot && 'Choose a spot from the search, or use your location.'}
+          onChange={changeSpot}
+        />
+        <SectionHeader title="Who can join?" />
+        <VisibilityField
+          value={visibility}
+          onChange={value => changeDraft({ visibility: value })}
+        />
+      </FormScrollView>
+      <ActionBar
+        caption="Times offered"
+        value={`${slots.length} of ${MAX_SLOT_COUNT}`}
+        label="Create link"
+        disabled={errorCodes.some(Boolean)}
+        isLoading={mutation.isPending}
+        onPress={submitDraft}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,71 @@
+import { useEffect } from 'react';
+
+import { getErrorMessage } from '../../../api/errorMessages';
+import { isNotFoundError } from '../../../api/errors';
+import { ActionBar } from '../../../components/ActionBar';
+import { useServices } from '../../../services/ServicesContext';
+import { ClosedSessionNotice } from '../components/detail/ClosedSessionNotice';
+import { SessionLayout } from '../components/detail/SessionLayout';
+import { SpotCard } from '../components/detail/SpotCard';
+import { SessionPlaceholder } from '../components/SessionPlaceholder';
+import { SlotList } from '../components/slots/SlotList';
+import { useJoinSessionMutation, useSessionPreviewQuery } from '../sessionQueries';
+import { getFutureSlots, isOpen } from '../sessionRules';
+
+function SessionPreview({ navigation, session, shareCode }) {
+  const { haptics } = useServices();
+  const joinMutation = useJoinSessionMutation({ sessionId: session.id, shareCode });
+  const isMember = session.viewerParticipantId !== null || joinMutation.isSuccess;
+  const votedIds = (!joinMutation.isError && joinMutation.variables) || [];
+
+  useEffect(() => {
+    if (isMember) {
+      navigation.replace('Session', { sessionId: session.id });
+    }
+  }, [isMember, navigation, session.id]);
+
+  function voteAndJoin(slotId) {
+    haptics.playTick();
+    joinMutation.mutate([...votedIds, slotId]);
+  }
+
+  const joinBar = (
+    <ActionBar
+      caption="Organised by"
+      value={session.organiserName}
+      label="Join"
+      isLoading={joinMutation.isPending}
+      onPress={() => joinMutation.mutate()}
+    />
+  );
+
+  return (
+    <SessionLayout session={session} footer={isOpen(session) && !isMember && joinBar}>
+      <SpotCard session={session} />
+      <ClosedSessionNotice status={session.status} />
+      {session.status === 'voting' && (
+        <SlotList
+          session={session}
+          slots={getFutureSlots(session)}
+          votedIds={votedIds}
+          onToggle={voteAndJoin}
+        />
+      )}
+    </SessionLayout>
+  );
+}
+
+/** Shows a session to a non-member, and hands over to `SessionScreen` once they join or vote. */
+export function SessionPreviewScreen({ navigation, route }) {
+  const { shareCode } = route.params;
+  const query = useSessionPreviewQuery(shareCode);
+  if (!query.data) {
+    return (
+      <SessionPlaceholder
+        query={query}
+        unavailableMessage={isNotFoundError(query.error) && getErrorMessage(query.error)}
+      />
+    );
+  }
+  return <SessionPreview navigation={navigation} session={query.data} shareCode={shareCode} />;
+}

@@ -1,0 +1,27 @@
+import { createSlice } from '@reduxjs/toolkit';
+import uuid from 'react-native-uuid';
+
+const EMPTY_DRAFT = { id: null, sport: '', slots: [], spot: null, visibility: 'private' };
+
+/** The session being created. It is kept until creation, so leaving a step loses nothing. */
+export const sessionDraftSlice = createSlice({
+  name: 'sessionDraft',
+  initialState: { draft: EMPTY_DRAFT, previousSpot: null },
+  reducers: {
+    draftChanged: {
+      // A retry of an unchanged draft keeps its id, so the server creates it once.
+      prepare: changes => ({ payload: { ...changes, id: uuid.v4() } }),
+      reducer(state, { payload: changes }) {
+        Object.assign(state.draft, changes);
+      },
+    },
+    draftSubmitted: state => ({ draft: EMPTY_DRAFT, previousSpot: state.draft.spot }),
+  },
+  selectors: {
+    selectDraft: state => state.draft,
+    selectPreviousSpot: state => state.previousSpot,
+  },
+});
+
+export const { draftChanged, draftSubmitted } = sessionDraftSlice.actions;
+export const { selectDraft, selectPreviousSpot } = sessionDraftSlice.selectors;

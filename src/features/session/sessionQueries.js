@@ -1,0 +1,106 @@
+import { useInfiniteQuery, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+
+import { cursorPaginationOptions } from '../../api/pagination';
+import { showErrorToast } from '../../components/Toast';
+import * as sessionApi from './sessionApi';
+import {
+  dropSession,
+  getSessionKey,
+  selectLatestRevision,
+  SESSION_LISTS_KEY,
+  storeSession,
+} from './sessionCache';
+import { useSessionRoom } from './sessionEvents';
+
+export function useSessionListQuery(period) {
+  return useInfiniteQuery({
+    queryKey: [...SESSION_LISTS_KEY, period],
+    queryFn: ({ pageParam }) => sessionApi.listSessions({ period, cursor: pageParam }),
+    ...cursorPaginationOptions,
+  });
+}
+
+export function useSessionQuery(sessionId) {
+  const queryClient = useQueryClient();
+  useSessionRoom(sessionId);
+  return useQuery({
+    queryKey: getSessionKey(sessionId),
+    queryFn: async () => selectLatestRevision(queryClient, await sessionApi.getSession(sessionId)),
+  });
+}
+
+export function useSessionPreviewQuery(shareCode) {
+  return useQuery({
+    queryKey: ['sessionPreview', shareCode],
+    queryFn: () => sessionApi.previewSession(shareCode),
+    // A preview states whether the viewer is a member, so it must not outlive its screen.
+    gcTime: 0,
+  });
+}
+
+export function useShareCodeLookupMutation() {
+  return useMutation({ mutationFn: sessionApi.previewSession });
+}
+
+/** A mutation whose `mutationFn` resolves to the updated session. */
+export function useSessionMutation(mutationFn, options) {
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn,
+    onSuccess: session => storeSession(queryClient, session),
+    ...options,
+  });
+}
+
+export function useCreateSessionMutation() {
+  return useSessionMutation(sessionApi.createSession, { onError: showErrorToast });
+}
+
+/** Joins with `shareCode`, and votes for `slotIds` in the same request if they are given. */
+export function useJoinSessionMutation({ sessionId, shareCode }) {
+  return useSessionMutation(
+    slotIds =>
+      slotIds
+        ? sessionApi.setSlotVotes(sessionId, { slotIds, shareCode })
+        : sessionApi.joinSession({ shareCode }),
+    { onError: showErrorToast },
+  );
+}
+
+export function useAddSlotsMutation(sessionId) {
+  return useSessionMutation(body => sessionApi.addSlots(sessionId, body), {
+    onError: showErrorToast,
+  });
+}
+
+export function useRemoveSlotMutation(sessionId) {
+  return useSessionMutation(slotId => sessionApi.removeSlot(sessionId, slotId), {
+    onError: showErrorToast,
+  });
+}
+
+export function useLockSessionMutation(sessionId) {
+  return useSessionMutation(slotId => sessionApi.lockSession(sessionId, { slotId }));
+}
+
+export function useCancelSessionMutation(sessionId) {
+  return useSessionMutation(() => sessionApi.cancelSession(sessionId));
+}
+
+export function useRemoveParticipantMutation(sessionId) {
+  return useSessionMutation(participantId =>
+    sessionApi.removeParticipant(sessionId, participantId),
+  );
+}
+
+export function useLeaveSessionMutation(sessionId, { onLeft }) {
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: () => sessionApi.leaveSession(sessionId),
+    onSuccess() {
+      onLeft();
+      dropSession(queryClient, sessionId);
+    },
+    onError: showErrorToast,
+  });
+}

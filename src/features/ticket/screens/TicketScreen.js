@@ -1,0 +1,71 @@
+import { useRef } from 'react';
+import { ScrollView, View } from 'react-native';
+
+import { Button } from '../../../components/Button';
+import { ButtonRow } from '../../../components/ButtonRow';
+import { EmptyState } from '../../../components/EmptyState';
+import { Screen } from '../../../components/Screen';
+import { ScreenFooter } from '../../../components/ScreenFooter';
+import { ScreenHeader } from '../../../components/ScreenHeader';
+import { spacing } from '../../../theme/theme';
+import { createStylesHook } from '../../../theme/ThemeContext';
+import { SessionLoader } from '../../session/components/SessionLoader';
+import { hasTicket, isOpen } from '../../session/sessionRules';
+import { AddToCalendarButton } from '../components/AddToCalendarButton';
+import { SlideIn } from '../components/SlideIn';
+import { Ticket } from '../components/Ticket';
+import { useShareTicketMutation } from '../ticketQueries';
+
+function TicketContent({ session }) {
+  const styles = useStyles();
+  const ticketRef = useRef(null);
+  const shareMutation = useShareTicketMutation(ticketRef);
+
+  if (!hasTicket(session)) {
+    const message = isOpen(session)
+      ? 'It appears here once a time is locked.'
+      : 'This session was cancelled.';
+    return <EmptyState icon="ticket-outline" title="No ticket" message={message} />;
+  }
+  return (
+    <>
+      <ScrollView>
+        {/* Android can capture only a view that is not flattened away. */}
+        <View ref={ticketRef} collapsable={false} style={styles.captureArea}>
+          <SlideIn>
+            <Ticket session={session} />
+          </SlideIn>
+        </View>
+      </ScrollView>
+      <ScreenFooter>
+        <ButtonRow>
+          <Button
+            variant="secondary"
+            icon="export-variant"
+            label="Share"
+            isLoading={shareMutation.isPending}
+            onPress={() => shareMutation.mutate()}
+          />
+          {isOpen(session) && <AddToCalendarButton session={session} />}
+        </ButtonRow>
+      </ScreenFooter>
+    </>
+  );
+}
+
+export function TicketScreen({ route }) {
+  return (
+    <SessionLoader sessionId={route.params.sessionId}>
+      {session => (
+        <Screen>
+          <ScreenHeader title="Ticket" />
+          <TicketContent session={session} />
+        </Screen>
+      )}
+    </SessionLoader>
+  );
+}
+
+const useStyles = createStylesHook(colors => ({
+  captureArea: { padding: spacing.gutter, backgroundColor: colors.background },
+}));

@@ -1,0 +1,45 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect } from 'react';
+import { useDispatch, useSelector } from 'react-redux';
+
+import { useServices } from '../services/ServicesContext';
+import { routeOpened, routeRequested, selectPendingRoute } from './navigationSlice';
+
+// React Native's URL class misparses custom schemes.
+const SHARE_LINK_PATTERN = /^(?:thirdhalf:\/|https?:\/\/[^/]+)\/s\/([a-z0-9]+)/i;
+
+/** Returns the `{name, params}` of the screen that `url` opens, or null. */
+export function parseLink(url) {
+  const match = SHARE_LINK_PATTERN.exec(url);
+  return match && { name: 'SessionPreview', params: { shareCode: match[1] } };
+}
+
+/** Stores each incoming link as the pending route, which survives sign-in and profile setup. */
+export function useIncomingLinks() {
+  const { links } = useServices();
+  const dispatch = useDispatch();
+
+  useEffect(() => {
+    function handleUrl(url) {
+      const route = url && parseLink(url);
+      if (route) {
+        dispatch(routeRequested(route));
+      }
+    }
+    links.getInitialUrl().then(handleUrl);
+    return links.addUrlListener(handleUrl);
+  }, [links, dispatch]);
+}
+
+export function usePendingRoute() {
+  const navigation = useNavigation();
+  const dispatch = useDispatch();
+  const pendingRoute = useSelector(selectPendingRoute);
+
+  useEffect(() => {
+    if (pendingRoute) {
+      navigation.navigate(pendingRoute.name, pendingRoute.params);
+      dispatch(routeOpened());
+    }
+  }, [pendingRoute, navigation, dispatch]);
+}

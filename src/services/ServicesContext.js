@@ -1,0 +1,11 @@
+import { createContext, useContext } from 'react';
+
+export const ServicesContext = createContext(null);
+
+/**
+ * Returns the services that the entry point passed to `App`.
+ * @returns {typeof import('./device').deviceServices}
+ */
+export function useServices() {
+  return useContext(ServicesContext);
+}

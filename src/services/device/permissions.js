@@ -1,0 +1,37 @@
+import { Platform } from 'react-native';
+import {
+  checkMultiple,
+  openSettings,
+  PERMISSIONS,
+  requestMultiple,
+  RESULTS,
+} from 'react-native-permissions';
+
+const { ANDROID, IOS } = PERMISSIONS;
+
+// The first entry of each list decides the result: approximate location is sufficient.
+const NATIVE_PERMISSIONS = {
+  calendar: {
+    ios: [IOS.CALENDARS_WRITE_ONLY],
+    // The calendar library reads the calendar to learn whether the editor saved an event.
+    android: [ANDROID.READ_CALENDAR],
+  },
+  location: {
+    ios: [IOS.LOCATION_WHEN_IN_USE],
+    android: [ANDROID.ACCESS_COARSE_LOCATION, ANDROID.ACCESS_FINE_LOCATION],
+  },
+};
+
+async function resolvePermission(name, getStatuses) {
+  const nativePermissions = NATIVE_PERMISSIONS[name][Platform.OS];
+  const statuses = await getStatuses(nativePermissions);
+  return statuses[nativePermissions[0]] === RESULTS.GRANTED;
+}
+
+export const permissions = {
+  /** Resolves to true if the permission is granted. Shows no prompt. */
+  checkPermission: name => resolvePermission(name, checkMultiple),
+  /** Prompts where the system still allows it. Resolves to true if the permission is granted. */
+  requestPermission: name => resolvePermission(name, requestMultiple),
+  openSettings: () => openSettings('application'),
+};

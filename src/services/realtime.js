@@ -1,0 +1,77 @@
+import { io } from 'socket.io-client';
+
+const RECONNECT_DELAY_MS = 5000;
+
+/** Creates the Socket.IO connection. Listeners and rooms outlive reconnections. */
+export function createRealtimeConnection({ url, getToken, onReconnected, onTokenRefused }) {
+  const socket = io(url, {
+    autoConnect: false,
+    // Long polling would require sticky sessions on the server.
+    transports: ['websocket'],
+    auth: callback => callback({ token: getToken() }),
+  });
+  const subscriptions = new Set();
+  let reconnectTimer;
+  let wasInterrupted = false;
+
+  function sendJoin({ room, onJoined }) {
+    socket.emit('room:join', room, acknowledgement => onJoined?.(acknowledgement));
+  }
+
+  function handleConnection() {
+    subscriptions.forEach(sendJoin);
+    if (wasInterrupted) {
+      onReconnected();
+    }
+  }
+
+  function handleInterruption() {
+    wasInterrupted = true;
+    // Socket.IO reconnects by itself only after a transport failure, not after a server's refusal.
+    if (!socket.active) {
+      reconnectTimer = setTimeout(() => socket.connect(), RECONNECT_DELAY_MS);
+    }
+  }
+
+  socket.on('connect', handleConnection);
+  socket.on('disconnect', handleInterruption);
+  socket.on('connect_error', error =>
+    error.message === 'invalid_token' ? onTokenRefused() : handleInterruption(),
+  );
+
+  return {
+    connect() {
+      socket.connect();
+    },
+
+    disconnect() {
+      socket.disconnect();
+      clearTimeout(reconnectTimer);
+      wasInterrupted = false;
+    },
+
+    /** Returns a function that removes the listener. */
+    addListener(eventName, listener) {
+      socket.on(eventName, listener);
+      return () => socket.off(eventName, listener);
+    },
+
+    /** Calls `onJoined` after each join. Returns a function that ends this subscription. */
+    joinRoom(room, onJoined) {
+      const subscription = { room, onJoined };
+      subscriptions.add(subscription);
+      if (socket.connected) {
+        sendJoin(subscription);
+      }
+      return () => {
+        subscriptions.delete(subscription);
+        const isInUse = [...subscriptions].some(
+          other => other.room.type === room.type && other.room.id === room.id,
+        );
+        if (socket.connected && !isInUse) {
+          socket.emit('room:leave', room);
+        }
+      };
+    },
+  };
+}

@@ -1,0 +1,40 @@
+import { combineSlices, configureStore } from '@reduxjs/toolkit';
+import { FLUSH, PERSIST, persistReducer, persistStore, REHYDRATE } from 'redux-persist';
+
+import { authSlice, signedOut } from '../features/auth/authSlice';
+import { sessionDraftSlice } from '../features/session/sessionDraftSlice';
+import { settingsSlice } from '../features/settings/settingsSlice';
+import { ticketSlice } from '../features/ticket/ticketSlice';
+import { navigationSlice } from '../navigation/navigationSlice';
+
+const STORAGE_VERSION = 1;
+
+const combinedReducer = combineSlices(
+  authSlice,
+  navigationSlice,
+  sessionDraftSlice,
+  settingsSlice,
+  ticketSlice,
+);
+
+/** Sign-out keeps the device's settings and resets everything that belongs to the account. */
+function reduceRootState(state, action) {
+  return combinedReducer(signedOut.match(action) ? { settings: state.settings } : state, action);
+}
+
+/** Thunks receive `{ services, queryClient }` as their third argument. */
+export function createStore({ services, queryClient }) {
+  const store = configureStore({
+    reducer: persistReducer(
+      // With a timeout, slow storage would be replaced by the initial state.
+      { key: 'state', version: STORAGE_VERSION, storage: services.storage, timeout: 0 },
+      reduceRootState,
+    ),
+    middleware: getDefaultMiddleware =>
+      getDefaultMiddleware({
+        thunk: { extraArgument: { services, queryClient } },
+        serializableCheck: { ignoredActions: [FLUSH, PERSIST, REHYDRATE] },
+      }),
+  });
+  return { store, persistor: persistStore(store) };
+}
