@@ -14,7 +14,8 @@ OUTPUT_PATH = Path(__file__).parents[1] / "openapi.json"
 
 
 def export_openapi(check: bool = False) -> None:
-    document = create_app(load_dev_settings(), create_dev_services()).openapi()
+    settings = load_dev_settings()
+    document = create_app(settings, create_dev_services(settings)).openapi()
     content = json.dumps(document, indent=2) + "\n"
     if not check:
         OUTPUT_PATH.write_text(content)

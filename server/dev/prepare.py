@@ -8,14 +8,14 @@ from sqlalchemy import make_url, select
 from sqlalchemy.exc import DBAPIError
 
 from dev.databases import prepare_database
-from dev.seed import SEED_NAMES, SEED_PASSWORD, get_seed_email, seed_group
+from dev.seed.group import SEED_NAMES, SEED_PASSWORD, get_seed_email, seed_group
 from dev.services import create_dev_services
 from dev.settings import load_dev_settings
 from thirdhalf.core.database import open_transaction
-from thirdhalf.core.runtime import configure_runtime
 from thirdhalf.places.importing import import_bundled_places
 from thirdhalf.places.models import Place
 from thirdhalf.users.models import User
+from thirdhalf.worker import create_worker
 
 
 def prepare_environment(drop_existing: bool = False) -> None:
@@ -32,7 +32,7 @@ def prepare_environment(drop_existing: bool = False) -> None:
         reason = str(error.orig).splitlines()[0]
         sys.exit(f"PostgreSQL is unusable at DATABASE_URL={make_url(database_url)}: {reason}")
 
-    configure_runtime(settings, create_dev_services())
+    create_worker(settings, create_dev_services(settings))
     with open_transaction() as db:
         if db.scalar(select(Place.id).limit(1)) is None:
             import_bundled_places(db)

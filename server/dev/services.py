@@ -1,9 +1,13 @@
 """Stand-ins for the external services."""
 
+from dataclasses import replace
 from uuid import UUID
 
+from dev.mailbox import MailboxSender
 from thirdhalf.core.services import PushMessage, Services
+from thirdhalf.core.settings import Settings
 from thirdhalf.notifications.push import SocketPushSender
+from thirdhalf.production_services import create_production_services
 
 
 class ConsolePushSender(SocketPushSender):
@@ -14,5 +18,9 @@ class ConsolePushSender(SocketPushSender):
         super().send_message(user_id=user_id, push_tokens=push_tokens, message=message)
 
 
-def create_dev_services() -> Services:
-    return Services(push_sender=ConsolePushSender())
+def create_dev_services(settings: Settings) -> Services:
+    return replace(
+        create_production_services(settings),
+        push_sender=ConsolePushSender(),
+        mail_sender=MailboxSender(),
+    )

@@ -4,4 +4,5 @@ from dev.services import create_dev_services
 from dev.settings import load_dev_settings
 from thirdhalf.worker import create_worker
 
-app = create_worker(load_dev_settings(), create_dev_services())
+settings = load_dev_settings()
+app = create_worker(settings, create_dev_services(settings))

@@ -4,7 +4,7 @@ from alembic import context
 from geoalchemy2 import alembic_helpers
 from sqlalchemy import NullPool, create_engine
 
-import thirdhalf.main  # noqa: F401  Importing the application registers every model.
+import thirdhalf.models  # noqa: F401
 from thirdhalf.core.models import Model
 from thirdhalf.core.runtime import build_driver_url
 

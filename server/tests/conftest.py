@@ -1,3 +1,4 @@
+from dataclasses import replace
 from datetime import UTC, datetime
 
 import pytest
@@ -7,13 +8,13 @@ from hypothesis import settings as hypothesis_settings
 from sqlalchemy import text
 
 from dev.databases import prepare_database
+from dev.services import create_dev_services
 from dev.settings import load_dev_settings
 from tests.support.clients import Guest, create_user
-from tests.support.fakes import RecordingPushSender
+from tests.support.fakes import RecordingMailSender, RecordingPushSender
 from thirdhalf.core.celery_app import celery_app
 from thirdhalf.core.database import open_transaction
 from thirdhalf.core.models import Model
-from thirdhalf.core.services import Services
 from thirdhalf.main import create_app
 
 hypothesis_settings.register_profile("seeded", derandomize=True, database=None, deadline=None)
@@ -33,8 +34,12 @@ def settings():
 
 
 @pytest.fixture(scope="session")
-def services():
-    return Services(push_sender=RecordingPushSender())
+def services(settings):
+    return replace(
+        create_dev_services(settings),
+        push_sender=RecordingPushSender(),
+        mail_sender=RecordingMailSender(),
+    )
 
 
 @pytest.fixture(scope="session")
@@ -46,6 +51,8 @@ def app(settings, services):
 @pytest.fixture(autouse=True)
 def reset_state(app, services):
     services.push_sender.deliveries.clear()
+    services.mail_sender.messages.clear()
+    services.file_storage.delete([item["path"] for item in services.file_storage.list().collect()])
     # A single statement checks the foreign keys once, at its end, and is faster than TRUNCATE.
     deletions = [f"deleted_{name} AS (DELETE FROM {name})" for name in Model.metadata.tables]
     with open_transaction() as db:
@@ -61,6 +68,11 @@ def clock():
 @pytest.fixture
 def push_sender(services):
     return services.push_sender
+
+
+@pytest.fixture
+def mail_sender(services):
+    return services.mail_sender
 
 
 @pytest.fixture

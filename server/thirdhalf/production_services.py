@@ -1,6 +1,14 @@
+from obstore.store import from_url
+
 from thirdhalf.core.services import Services
+from thirdhalf.core.settings import Settings
+from thirdhalf.mail.smtp import SmtpMailSender
 from thirdhalf.notifications.push import SocketPushSender
 
 
-def create_production_services() -> Services:
-    return Services(push_sender=SocketPushSender())
+def create_production_services(settings: Settings) -> Services:
+    return Services(
+        push_sender=SocketPushSender(),
+        mail_sender=SmtpMailSender(settings),
+        file_storage=from_url(settings.file_storage_url),
+    )

@@ -1,20 +1,20 @@
-import { ChooseSportScreen } from '../features/session/screens/ChooseSportScreen';
-import { EditSlotsScreen } from '../features/session/screens/EditSlotsScreen';
-import { ParticipantsScreen } from '../features/session/screens/ParticipantsScreen';
-import { PlanSessionScreen } from '../features/session/screens/PlanSessionScreen';
-import { SessionPreviewScreen } from '../features/session/screens/SessionPreviewScreen';
-import { SessionScreen } from '../features/session/screens/SessionScreen';
-import { ShareSessionScreen } from '../features/session/screens/ShareSessionScreen';
-import { TicketScreen } from '../features/ticket/screens/TicketScreen';
+import { AUTH_SCREENS } from '../features/auth/authScreens';
+import { CHAT_SCREENS } from '../features/chat/chatScreens';
+import { MEDIA_SCREENS } from '../features/media/mediaScreens';
+import { MEMORY_SCREENS } from '../features/memory/memoryScreens';
+import { NOTIFICATION_SCREENS } from '../features/notification/notificationScreens';
+import { PROFILE_SCREENS } from '../features/profile/profileScreens';
+import { SESSION_SCREENS } from '../features/session/sessionScreens';
+import { SETTINGS_SCREENS } from '../features/settings/settingsScreens';
 
 /** The screens that open above the tabs, by route name. */
 export const STACK_SCREENS = {
-  ChooseSport: ChooseSportScreen,
-  EditSlots: EditSlotsScreen,
-  Participants: ParticipantsScreen,
-  PlanSession: PlanSessionScreen,
-  Session: SessionScreen,
-  SessionPreview: SessionPreviewScreen,
-  ShareSession: ShareSessionScreen,
-  Ticket: TicketScreen,
+  ...AUTH_SCREENS,
+  ...CHAT_SCREENS,
+  ...MEDIA_SCREENS,
+  ...MEMORY_SCREENS,
+  ...NOTIFICATION_SCREENS,
+  ...PROFILE_SCREENS,
+  ...SESSION_SCREENS,
+  ...SETTINGS_SCREENS,
 };

@@ -2,6 +2,7 @@ import { combineSlices, configureStore } from '@reduxjs/toolkit';
 import { FLUSH, PERSIST, persistReducer, persistStore, REHYDRATE } from 'redux-persist';
 
 import { authSlice, signedOut } from '../features/auth/authSlice';
+import { notificationSlice } from '../features/notification/notificationSlice';
 import { sessionDraftSlice } from '../features/session/sessionDraftSlice';
 import { settingsSlice } from '../features/settings/settingsSlice';
 import { ticketSlice } from '../features/ticket/ticketSlice';
@@ -12,6 +13,7 @@ const STORAGE_VERSION = 1;
 const combinedReducer = combineSlices(
   authSlice,
   navigationSlice,
+  notificationSlice,
   sessionDraftSlice,
   settingsSlice,
   ticketSlice,

@@ -24,3 +24,11 @@ class RecordingPushSender:
             for delivery in self.deliveries
             if delivery.user_id == user.user_id and delivery.message.kind == kind
         ]
+
+
+class RecordingMailSender:
+    def __init__(self):
+        self.messages = []
+
+    def send_message(self, message):
+        self.messages.append(message)

@@ -1,7 +1,20 @@
 from typing import Annotated
 
-from pydantic import AfterValidator, Field, HttpUrl, PostgresDsn, RedisDsn, SecretStr
+from pydantic import (
+    AfterValidator,
+    AnyUrl,
+    EmailStr,
+    Field,
+    HttpUrl,
+    PostgresDsn,
+    RedisDsn,
+    SecretStr,
+    UrlConstraints,
+)
 from pydantic_settings import BaseSettings, SettingsConfigDict
+
+# The iOS bundle identifier and the Android application id.
+APPLICATION_ID = "app.thirdhalf"
 
 
 def normalise_base_url(url: str) -> str:
@@ -19,5 +32,15 @@ class Settings(BaseSettings):
     redis_key_prefix: str = "thirdhalf"
     secret_key: SecretStr = Field(min_length=32)
     public_base_url: Annotated[str, AfterValidator(normalise_base_url)]
+    # A directory (file:///var/lib/thirdhalf) or an S3-compatible bucket (s3://name/prefix).
+    file_storage_url: str
+    smtp_url: Annotated[
+        AnyUrl, UrlConstraints(allowed_schemes=["smtp", "smtps"], host_required=True)
+    ]
+    # The sender of every email, and the contact address on the support page.
+    support_email: EmailStr
+    apple_team_id: str | None = None
+    # SHA-256 fingerprints of the certificates that sign the Android app.
+    android_certificate_fingerprints: list[str] = []
     app_store_url: HttpUrl | None = None
     play_store_url: HttpUrl | None = None

@@ -13,6 +13,14 @@ class NotificationKind(StrEnum):
     LOCKED = "locked"
     RESTAURANT_FINAL = "restaurant_final"
     CANCELLED = "cancelled"
+    REMINDER = "reminder"
+    MESSAGE = "message"
+    RESCHEDULED = "rescheduled"
+    INVITED = "invited"
+    VOTE_REMINDER = "vote_reminder"
+    SLOT_FULL = "slot_full"
+    WAITLIST_PROMOTED = "waitlist_promoted"
+    PLAYER_LEFT = "player_left"
 
 
 class Notification(Model):

@@ -3,6 +3,10 @@ from uuid import UUID
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
+from thirdhalf.conversations.session_conversations import (
+    add_conversation_member,
+    create_session_conversation,
+)
 from thirdhalf.core.errors import ConflictError
 from thirdhalf.places.time_zones import find_time_zone
 from thirdhalf.sessions.models import Participant, SportSession
@@ -33,5 +37,7 @@ def create_session(db: Session, *, organiser_id: UUID, request: SessionCreateReq
         if db.get_one(SportSession, request.id).organiser_id != organiser_id:
             raise ConflictError("session_id_taken", f"id {request.id} is in use", field="id")
         return
+    create_session_conversation(db, session_id=session.id)
+    add_conversation_member(db, session_id=session.id, user_id=organiser_id, sees_history=True)
     db.add(Participant(session_id=session.id, user_id=organiser_id))
     add_slots(db, session=session, slot_inputs=request.slots)

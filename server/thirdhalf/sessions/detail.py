@@ -40,6 +40,7 @@ SELECT_PARTICIPANTS = (
         Participant.id,
         Participant.user_id,
         Participant.attendance,
+        User.photo_id,
         func.coalesce(Participant.guest_name, User.display_name).label("display_name"),
     )
     .outerjoin(User, User.id == Participant.user_id)
@@ -81,7 +82,9 @@ def build_participant(row: AnyRow, *, organiser_id: UUID, show_names: bool) -> P
         role = Role.GUEST
     else:
         role = Role.ORGANISER if row.user_id == organiser_id else Role.MEMBER
-    avatar = build_avatar(owner_id=row.user_id or row.id, display_name=row.display_name)
+    avatar = build_avatar(
+        owner_id=row.user_id or row.id, display_name=row.display_name, photo_id=row.photo_id
+    )
     is_identified = show_names or role == Role.ORGANISER
     return ParticipantDetail(
         id=row.id,

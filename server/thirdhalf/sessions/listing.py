@@ -34,6 +34,7 @@ def list_players(db: Session, *, session_ids: list[UUID]) -> dict[UUID, list[Any
     rows = db.execute(
         select(
             Participant.session_id,
+            User.photo_id,
             func.coalesce(Participant.user_id, Participant.id).label("owner_id"),
             func.coalesce(Participant.guest_name, User.display_name).label("display_name"),
         )
@@ -66,7 +67,9 @@ def build_summary(row: AnyRow, *, players: list[AnyRow]) -> SessionSummary:
         locked_slot=locked_slot,
         player_count=len(players),
         player_avatars=[
-            build_avatar(owner_id=player.owner_id, display_name=player.display_name)
+            build_avatar(
+                owner_id=player.owner_id, display_name=player.display_name, photo_id=player.photo_id
+            )
             for player in players[:MAX_AVATAR_COUNT]
         ],
     )

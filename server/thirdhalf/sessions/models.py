@@ -37,6 +37,8 @@ class Visibility(StrEnum):
 class Attendance(StrEnum):
     UNANSWERED = "unanswered"
     CONFIRMED = "confirmed"
+    WAITLISTED = "waitlisted"
+    DECLINED = "declined"
 
 
 class SportSession(Model):
@@ -49,6 +51,8 @@ class SportSession(Model):
     spot_lat: Mapped[float]
     spot_lon: Mapped[float]
     time_zone: Mapped[str]
+    note: Mapped[str] = mapped_column(server_default="")
+    max_players: Mapped[int | None]
     visibility: Mapped[Visibility]
     status: Mapped[SessionStatus] = mapped_column(default=SessionStatus.VOTING, index=True)
     locked_slot_id: Mapped[UUID | None] = mapped_column(

@@ -2,6 +2,10 @@ from uuid import UUID
 
 from sqlalchemy.orm import Session
 
+from thirdhalf.conversations.session_conversations import (
+    add_conversation_member,
+    remove_conversation_member,
+)
 from thirdhalf.core.errors import ConflictError, ForbiddenError, NotFoundError
 from thirdhalf.core.text import isolate_direction
 from thirdhalf.notifications.models import NotificationKind
@@ -17,6 +21,7 @@ from thirdhalf.sessions.models import (
 )
 from thirdhalf.sessions.share_codes import parse_share_code
 from thirdhalf.sessions.titles import format_session_title
+from thirdhalf.users.blocks import is_blocked
 from thirdhalf.users.models import User
 
 
@@ -50,8 +55,16 @@ def join_session(
     has_share_code = parse_share_code(share_code or "") == session.share_code
     if session.visibility == Visibility.PRIVATE and not has_share_code:
         raise SessionNotFoundError(session.id)
+    if is_blocked(db, user_id=user_id, other_id=session.organiser_id):
+        raise SessionNotFoundError(session.id)
     if db.get(RemovedMember, {"session_id": session.id, "user_id": user_id}):
         raise ForbiddenError("member_removed", f"caller was removed from session {session.id}")
+    add_conversation_member(
+        db,
+        session_id=session.id,
+        user_id=user_id,
+        sees_history=session.visibility == Visibility.PRIVATE,
+    )
     member = Participant(session_id=session.id, user_id=user_id)
     display_name = db.get_one(User, user_id).display_name or ""
     add_participant(db, session=session, participant=member, display_name=display_name)
@@ -73,6 +86,7 @@ def delete_participant(db: Session, *, session: SportSession, participant: Parti
         raise ConflictError("organiser_cannot_leave", "participant is the session's organiser")
     db.delete(participant)
     if participant.user_id is not None:
+        remove_conversation_member(db, session_id=session.id, user_id=participant.user_id)
         publish_removal(db, session=session, user_id=participant.user_id)
     publish_vote_change(db, session=session)
 

@@ -6,7 +6,7 @@ from functools import partial
 
 from sqlalchemy import ColumnElement, and_, exists, func, select
 
-from thirdhalf.core.celery_app import celery_app
+from thirdhalf.core.celery_app import register_periodic_task
 from thirdhalf.core.clock import get_now
 from thirdhalf.core.database import open_transaction
 from thirdhalf.sessions.access import get_session_for_update
@@ -31,7 +31,7 @@ def apply_transition(*, condition: ColumnElement[bool], transition: Callable[...
                 transition(db, session=session)
 
 
-@celery_app.task
+@register_periodic_task(interval_seconds=30)
 def complete_ended_sessions() -> None:
     slot_end = Slot.start + func.make_interval(0, 0, 0, 0, 0, Slot.duration_min)
     has_ended = exists().where(Slot.id == SportSession.locked_slot_id, slot_end <= get_now())
@@ -41,7 +41,7 @@ def complete_ended_sessions() -> None:
     )
 
 
-@celery_app.task
+@register_periodic_task(interval_seconds=600)
 def cancel_expired_sessions() -> None:
     has_recent_slot = exists().where(
         Slot.session_id == SportSession.id, Slot.start > get_now() - UNLOCKED_SESSION_TIMEOUT

@@ -10,6 +10,7 @@ class Account(Schema):
 
     id: UUID
     email: str | None
+    is_email_verified: bool
     display_name: str | None
     avatar: Avatar
     weekly_goal: int
@@ -20,8 +21,11 @@ def build_account(user: User) -> Account:
     return Account(
         id=user.id,
         email=user.email,
+        is_email_verified=user.email_verified_at is not None,
         display_name=user.display_name,
-        avatar=build_avatar(owner_id=user.id, display_name=user.display_name or ""),
+        avatar=build_avatar(
+            owner_id=user.id, display_name=user.display_name or "", photo_id=user.photo_id
+        ),
         weekly_goal=user.weekly_goal,
         terms_accepted=user.terms_accepted_at is not None,
     )

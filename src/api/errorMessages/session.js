@@ -1,15 +1,4 @@
-import { getErrorCode } from './errors';
-
-const DEFAULT_MESSAGE = 'Something went wrong. Try again in a moment.';
-
-const MESSAGES_BY_CODE = {
-  network_error: 'Check your connection and try again.',
-  invalid_input: "Something you entered isn't valid. Check it and try again.",
-
-  email_taken: 'That email already has an account. Sign in instead.',
-  invalid_credentials: "That email and password don't match.",
-  invalid_token: "You've been signed out. Sign in again.",
-
+export const SESSION_MESSAGES = {
   session_not_found: "This session isn't available to you any more.",
   share_code_not_found: 'No session has that code. Check it, or ask for a new link.',
   member_removed: 'The organiser removed you from this session.',
@@ -37,12 +26,3 @@ const MESSAGES_BY_CODE = {
   option_duplicate: 'That restaurant is already on the list.',
   too_many_options: 'The list is full. Pick one of these.',
 };
-
-export function getCodeMessage(code) {
-  return MESSAGES_BY_CODE[code] ?? DEFAULT_MESSAGE;
-}
-
-/** Returns the text that users see for a failed request, or undefined without an `error`. */
-export function getErrorMessage(error) {
-  return error ? getCodeMessage(getErrorCode(error)) : undefined;
-}

@@ -1,0 +1,3 @@
+import typer
+
+moderation_cli = typer.Typer()
