@@ -39,6 +39,30 @@
         margin-right: 8px;
         padding: 0 16px;
       }
+      .notification {
+        position: fixed;
+        top: 0;
+        left: 30%;
+        z-index: 10000;
+        width: 40%;
+      }
+      .notification button {
+        display: grid;
+        width: 100%;
+        padding: 1px 8px;
+        border: 0;
+        border-radius: 0 0 10px 10px;
+        background: #222;
+        color: #fff;
+        font:
+          10px/12px system-ui,
+          sans-serif;
+      }
+      .notification button * {
+        overflow: hidden;
+        text-overflow: ellipsis;
+        white-space: nowrap;
+      }
     </style>
   </head>
   <body>

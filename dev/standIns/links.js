@@ -16,6 +16,8 @@ export const links = {
     return () => window.removeEventListener('hashchange', handleHashChange);
   },
 
+  openUrl: url => showSystemDialog({ title: 'Browser', text: url }),
+
   openDirections: ({ lat, lon }) =>
     showSystemDialog({ title: 'Maps', text: `Directions to ${lat}, ${lon}` }),
 };

@@ -1,4 +1,4 @@
-function createElement(tagName, properties, children = []) {
+export function createElement(tagName, properties, children = []) {
   const element = Object.assign(document.createElement(tagName), properties);
   element.append(...children);
   return element;
