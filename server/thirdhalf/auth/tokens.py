@@ -1,25 +1,32 @@
 """Bearer tokens. Each is a JWT that references a `Login` row."""
 
 from dataclasses import dataclass
+from datetime import timedelta
 from uuid import UUID
 
 import jwt
-from sqlalchemy import bindparam, delete, select
+from sqlalchemy import bindparam, delete, select, update
 from sqlalchemy.orm import Session
 
 from thirdhalf.auth.models import Login
+from thirdhalf.core.clock import get_now
 from thirdhalf.core.database import open_transaction
 from thirdhalf.core.errors import UnauthorizedError
+from thirdhalf.core.events import disconnect_room, get_login_room, get_user_room
 from thirdhalf.core.runtime import get_settings
 from thirdhalf.users.models import User
 
 TOKEN_ALGORITHM = "HS256"
 TOKEN_AUDIENCE = "thirdhalf-api"
+LOGIN_IDLE_TIMEOUT = timedelta(days=365)
+# `last_used_at` is written at most this often, so that authentication is normally one read.
+LAST_USE_RESOLUTION = timedelta(days=1)
 
 SELECT_LOGIN_USER = (
-    select(User.id, User.display_name)
+    select(User.id, User.display_name, Login.last_used_at)
     .join(Login, Login.user_id == User.id)
     .where(Login.id == bindparam("login_id"))
+    .where(User.suspended_at.is_(None), User.deleted_at.is_(None))
 )
 
 
@@ -42,23 +49,33 @@ def issue_token(db: Session, *, user_id: UUID) -> str:
     return jwt.encode(claims, load_signing_key(), TOKEN_ALGORITHM)
 
 
-def authenticate_token(token: str) -> AuthenticatedUser:
+def read_login_id(token: str) -> UUID:
     try:
         claims = jwt.decode(
-            token,
-            load_signing_key(),
-            algorithms=[TOKEN_ALGORITHM],
-            audience=TOKEN_AUDIENCE,
+            token, load_signing_key(), algorithms=[TOKEN_ALGORITHM], audience=TOKEN_AUDIENCE
         )
     except jwt.InvalidTokenError as error:
         raise UnauthorizedError("invalid_token", "bearer token is missing or invalid") from error
-    login_id = UUID(claims["jti"])
+    return UUID(claims["jti"])
+
+
+def authenticate_token(token: str) -> AuthenticatedUser:
+    login_id = read_login_id(token)
+    now = get_now()
     with open_transaction() as db:
         user_row = db.execute(SELECT_LOGIN_USER, {"login_id": login_id}).one_or_none()
-    if user_row is None:
-        raise UnauthorizedError("invalid_token", "bearer token has been revoked")
+        if user_row is None or now - user_row.last_used_at > LOGIN_IDLE_TIMEOUT:
+            raise UnauthorizedError("invalid_token", "bearer token is revoked or expired")
+        if now - user_row.last_used_at > LAST_USE_RESOLUTION:
+            db.execute(update(Login).where(Login.id == login_id).values(last_used_at=now))
     return AuthenticatedUser(id=user_row.id, login_id=login_id, display_name=user_row.display_name)
 
 
 def revoke_token(db: Session, *, login_id: UUID) -> None:
     db.execute(delete(Login).where(Login.id == login_id))
+    disconnect_room(db, room=get_login_room(login_id))
+
+
+def revoke_all_tokens(db: Session, *, user_id: UUID) -> None:
+    db.execute(delete(Login).where(Login.user_id == user_id))
+    disconnect_room(db, room=get_user_room(user_id))

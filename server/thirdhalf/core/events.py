@@ -14,6 +14,10 @@ def get_user_room(user_id: UUID) -> str:
     return f"user:{user_id}"
 
 
+def get_login_room(login_id: UUID) -> str:
+    return f"login:{login_id}"
+
+
 def get_member_room(room_type: str, resource_id: UUID, user_id: UUID) -> str:
     """Return one member's partition of a resource's room.
 
@@ -33,3 +37,8 @@ def publish_event(db: Session, *, name: str, payload: Schema, rooms: Iterable[st
     """Emit the event once the transaction of `db` has committed."""
     room_names = list(rooms)
     run_after_commit(db, lambda: emit_event(name=name, payload=payload, rooms=room_names))
+
+
+def disconnect_room(db: Session, *, room: str) -> None:
+    """Disconnect the sockets in `room`, in every process, once the transaction has committed."""
+    run_after_commit(db, lambda: get_runtime().event_manager.close_room(room))

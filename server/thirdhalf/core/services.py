@@ -13,6 +13,7 @@ class PushMessage(Schema):
     id: UUID
     kind: str
     session_id: UUID | None
+    conversation_id: UUID | None
     title: str
     body: str
 

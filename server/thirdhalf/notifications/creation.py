@@ -1,12 +1,28 @@
 from collections.abc import Iterable
-from uuid import UUID
+from uuid import UUID, uuid4, uuid5
 
-from sqlalchemy import insert
+from sqlalchemy.dialects.postgresql import Insert, insert
 from sqlalchemy.orm import Session
 
 from thirdhalf.core.database import run_after_commit
+from thirdhalf.notifications.email_fallback import cancel_outdated_emails, get_email_due_time
 from thirdhalf.notifications.models import Notification, NotificationKind
 from thirdhalf.notifications.tasks import push_notifications
+
+
+def derive_notification_id(*, user_id: UUID, event_key: str) -> UUID:
+    return uuid5(user_id, event_key)
+
+
+def build_insert(*, replaces_conversation_row: bool) -> Insert:
+    statement = insert(Notification)
+    if not replaces_conversation_row:
+        return statement.on_conflict_do_nothing()
+    return statement.on_conflict_do_update(
+        index_elements=[Notification.conversation_id, Notification.user_id],
+        index_where=Notification.conversation_id.is_not(None),
+        set_=dict(statement.excluded.items()),
+    )
 
 
 def create_notifications(
@@ -17,12 +33,38 @@ def create_notifications(
     session_id: UUID | None,
     title: str,
     body: str,
+    conversation_id: UUID | None = None,
+    source_id: UUID | None = None,
+    actor_id: UUID | None = None,
+    event_key: str | None = None,
 ) -> None:
-    """Store one notification per user and queue their delivery."""
+    """Store one notification per user and queue their delivery.
+
+    With `conversation_id`, it replaces the user's previous notification of that conversation.
+    With `event_key`, a user who already has a notification for that key gets no second one.
+    """
+    # Concurrent upserts lock their rows in the same order, which prevents a deadlock.
+    recipient_ids = sorted(set(user_ids))
+    if not recipient_ids:
+        return
+    if session_id:
+        cancel_outdated_emails(db, user_ids=recipient_ids, kind=kind, session_id=session_id)
     rows = [
-        {"user_id": user_id, "kind": kind, "session_id": session_id, "title": title, "body": body}
-        for user_id in user_ids
+        {
+            "id": derive_notification_id(user_id=user_id, event_key=event_key)
+            if event_key
+            else uuid4(),
+            "user_id": user_id,
+            "kind": kind,
+            "session_id": session_id,
+            "conversation_id": conversation_id,
+            "source_id": source_id,
+            "actor_id": actor_id,
+            "title": title,
+            "body": body,
+            "email_due_at": get_email_due_time(kind),
+        }
+        for user_id in recipient_ids
     ]
-    if rows:
-        db.execute(insert(Notification), rows)
-        run_after_commit(db, push_notifications.delay)
+    db.execute(build_insert(replaces_conversation_row=conversation_id is not None), rows)
+    run_after_commit(db, push_notifications.delay)

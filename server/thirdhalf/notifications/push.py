@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import func, select, update
+from sqlalchemy import any_, exists, func, select, update
 from sqlalchemy.orm import Session
 
 from thirdhalf.auth.models import Login
@@ -10,7 +10,7 @@ from thirdhalf.core.clock import get_now
 from thirdhalf.core.events import emit_event, get_user_room
 from thirdhalf.core.runtime import get_services
 from thirdhalf.core.services import PushMessage
-from thirdhalf.notifications.models import Notification
+from thirdhalf.notifications.models import Notification, NotificationPreference
 
 PUSH_BATCH_SIZE = 100
 
@@ -35,18 +35,24 @@ def push_next_batch(db: Session) -> int:
         .where(Login.user_id == Notification.user_id, Login.push_token.is_not(None))
         .scalar_subquery()
     )
+    is_kind_muted = exists().where(
+        NotificationPreference.user_id == Notification.user_id,
+        Notification.kind == any_(NotificationPreference.muted_kinds),
+    )
     rows = db.execute(
-        select(Notification, token_array)
+        select(Notification, token_array, is_kind_muted)
         .where(Notification.pushed_at.is_(None))
         .order_by(Notification.created_at)
         .limit(PUSH_BATCH_SIZE)
         .with_for_update(of=Notification, skip_locked=True)
     ).all()
-    for notification, push_tokens in rows:
+    for notification, push_tokens, is_muted in rows:
+        notification.pushed_at = get_now()
+        if is_muted:
+            continue
         get_services().push_sender.send_message(
             user_id=notification.user_id,
             push_tokens=[str(token) for token in push_tokens or []],
             message=PushMessage.model_validate(notification, from_attributes=True),
         )
-        notification.pushed_at = get_now()
     return len(rows)

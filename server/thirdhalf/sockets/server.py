@@ -7,10 +7,11 @@ from pydantic import ValidationError
 
 from thirdhalf.auth.tokens import authenticate_token
 from thirdhalf.core.errors import DomainError, UnauthorizedError
-from thirdhalf.core.events import get_member_room, get_user_room
+from thirdhalf.core.events import get_login_room, get_member_room, get_user_room
 from thirdhalf.core.runtime import get_event_channel
 from thirdhalf.core.schemas import Schema
 from thirdhalf.core.settings import Settings
+from thirdhalf.sockets.client_manager import ClientManager
 from thirdhalf.sockets.rooms import RoomRequest, authorise_room
 
 Acknowledgement = dict[str, Any]
@@ -23,9 +24,7 @@ class SocketCredentials(Schema):
 def create_socket_app(settings: Settings) -> socketio.ASGIApp:
     server = socketio.AsyncServer(
         async_mode="asgi",
-        client_manager=socketio.AsyncRedisManager(
-            str(settings.redis_url), channel=get_event_channel(settings)
-        ),
+        client_manager=ClientManager(str(settings.redis_url), channel=get_event_channel(settings)),
         # Long polling would require sticky sessions across processes.
         transports=["websocket"],
         # The credential is a bearer token, not a cookie, so the origin grants nothing.
@@ -44,6 +43,7 @@ def create_socket_app(settings: Settings) -> socketio.ASGIApp:
             raise socketio.exceptions.ConnectionRefusedError("invalid_token") from error
         await server.save_session(socket_id, {"user_id": user.id})
         await server.enter_room(socket_id, get_user_room(user.id))
+        await server.enter_room(socket_id, get_login_room(user.login_id))
 
     async def join_room(socket_id: str, payload: object = None) -> Acknowledgement:
         try:

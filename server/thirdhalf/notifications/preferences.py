@@ -1,0 +1,25 @@
+from uuid import UUID
+
+from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.orm import Session
+
+from thirdhalf.notifications.models import NotificationPreference
+from thirdhalf.notifications.schemas import NotificationSettings, NotificationSettingsRequest
+
+
+def get_notification_settings(db: Session, *, user_id: UUID) -> NotificationSettings:
+    preference = db.get(NotificationPreference, user_id)
+    if preference is None:
+        return NotificationSettings(muted_kinds=[], is_email_enabled=True)
+    return NotificationSettings.model_validate(preference, from_attributes=True)
+
+
+def update_notification_settings(
+    db: Session, *, user_id: UUID, changes: NotificationSettingsRequest
+) -> None:
+    values = {"user_id": user_id, **changes.model_dump(exclude_none=True, by_alias=False)}
+    db.execute(
+        insert(NotificationPreference)
+        .values(values)
+        .on_conflict_do_update(index_elements=[NotificationPreference.user_id], set_=values)
+    )
