@@ -1,3 +1,97 @@
-from fastapi import APIRouter
+from typing import Annotated
+from uuid import UUID
+
+from fastapi import APIRouter, Query
+
+from thirdhalf.auth.dependencies import CurrentUser
+from thirdhalf.chat import deletion, direct_conversations, history, listing, member_state, sending
+from thirdhalf.chat.schemas import (
+    ConversationDetail,
+    ConversationPage,
+    DirectConversationRequest,
+    MessageDetail,
+    MessagePage,
+    MessagePageQuery,
+    MessageRequest,
+    MuteRequest,
+    ReadPositionRequest,
+)
+from thirdhalf.conversations.access import get_conversation_member
+from thirdhalf.core.database import open_transaction
+from thirdhalf.core.pagination import PageQuery
 
 router = APIRouter(tags=["chat"])
+
+
+@router.get("/conversations")
+def list_conversations(query: Annotated[PageQuery, Query()], user: CurrentUser) -> ConversationPage:
+    with open_transaction() as db:
+        return listing.list_conversations(db, user_id=user.id, query=query)
+
+
+@router.post("/conversations")
+def open_direct_conversation(
+    body: DirectConversationRequest, user: CurrentUser
+) -> ConversationDetail:
+    with open_transaction() as db:
+        conversation_id = direct_conversations.open_direct_conversation(
+            db, user_id=user.id, recipient_id=body.user_id
+        )
+        return listing.get_conversation(db, conversation_id=conversation_id, user_id=user.id)
+
+
+@router.get("/sessions/{session_id}/conversation")
+def get_session_conversation(session_id: UUID, user: CurrentUser) -> ConversationDetail:
+    with open_transaction() as db:
+        return listing.get_conversation(db, conversation_id=session_id, user_id=user.id)
+
+
+@router.get("/conversations/{conversation_id}")
+def get_conversation(conversation_id: UUID, user: CurrentUser) -> ConversationDetail:
+    with open_transaction() as db:
+        return listing.get_conversation(db, conversation_id=conversation_id, user_id=user.id)
+
+
+@router.delete("/conversations/{conversation_id}", status_code=204)
+def delete_conversation(conversation_id: UUID, user: CurrentUser) -> None:
+    with open_transaction() as db:
+        member_state.hide_history(db, conversation_id=conversation_id, user_id=user.id)
+
+
+@router.put("/conversations/{conversation_id}/mute", status_code=204)
+def set_conversation_muted(conversation_id: UUID, body: MuteRequest, user: CurrentUser) -> None:
+    with open_transaction() as db:
+        member_state.set_muted(
+            db, conversation_id=conversation_id, user_id=user.id, is_muted=body.is_muted
+        )
+
+
+@router.put("/conversations/{conversation_id}/read-position", status_code=204)
+def set_read_position(conversation_id: UUID, body: ReadPositionRequest, user: CurrentUser) -> None:
+    with open_transaction() as db:
+        member_state.set_read_position(
+            db, conversation_id=conversation_id, user_id=user.id, sequence=body.sequence
+        )
+
+
+@router.get("/conversations/{conversation_id}/messages")
+def list_messages(
+    conversation_id: UUID, query: Annotated[MessagePageQuery, Query()], user: CurrentUser
+) -> MessagePage:
+    with open_transaction() as db:
+        member = get_conversation_member(db, conversation_id=conversation_id, user_id=user.id)
+        return history.list_messages(db, member=member, query=query)
+
+
+@router.post("/conversations/{conversation_id}/messages")
+def send_message(conversation_id: UUID, body: MessageRequest, user: CurrentUser) -> MessageDetail:
+    with open_transaction() as db:
+        return sending.send_message(
+            db, conversation_id=conversation_id, sender_id=user.id, request=body
+        )
+
+
+@router.delete("/messages/{message_id}", status_code=204)
+def delete_message(message_id: UUID, user: CurrentUser) -> None:
+    with open_transaction() as db:
+        deletion.delete_own_message(db, message_id=message_id, user_id=user.id)

@@ -1,0 +1,42 @@
+from uuid import UUID, uuid4
+
+from sqlalchemy import ColumnElement, and_, select
+from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.orm import Session
+
+from thirdhalf.conversations.models import Conversation, ConversationKind, ConversationMember
+from thirdhalf.core.errors import NotFoundError
+from thirdhalf.users.blocks import select_hidden_user_ids
+from thirdhalf.users.models import User
+
+
+def build_recipient_condition(sender_id: UUID) -> ColumnElement[bool]:
+    """Return the condition under which a `User` row receives messages from `sender_id`."""
+    return and_(
+        User.id != sender_id,
+        User.display_name.is_not(None),
+        User.deleted_at.is_(None),
+        User.id.not_in(select_hidden_user_ids(sender_id)),
+    )
+
+
+def open_direct_conversation(db: Session, *, user_id: UUID, recipient_id: UUID) -> UUID:
+    """Return the id of the pair's conversation, which is created on first use."""
+    is_recipient = and_(User.id == recipient_id, build_recipient_condition(user_id))
+    if db.scalar(select(User.id).where(is_recipient)) is None:
+        raise NotFoundError("recipient_unavailable", f"caller cannot message user {recipient_id}")
+    member_ids = sorted([user_id, recipient_id])
+    direct_key = ":".join(map(str, member_ids))
+    new_id = db.scalar(
+        insert(Conversation)
+        .values(id=uuid4(), kind=ConversationKind.DIRECT, direct_key=direct_key)
+        .on_conflict_do_nothing()
+        .returning(Conversation.id)
+    )
+    if new_id is None:
+        return db.scalars(select(Conversation.id).filter_by(direct_key=direct_key)).one()
+    db.add_all(
+        ConversationMember(conversation_id=new_id, user_id=member_id, sees_history=True)
+        for member_id in member_ids
+    )
+    return new_id
