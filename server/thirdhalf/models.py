@@ -3,6 +3,7 @@
 from thirdhalf.auth import models as auth
 from thirdhalf.chat import models as chat
 from thirdhalf.conversations import models as conversations
+from thirdhalf.discover import models as discover
 from thirdhalf.mail import models as mail
 from thirdhalf.media import models as media
 from thirdhalf.memories import models as memories
@@ -16,6 +17,7 @@ __all__ = [
     "auth",
     "chat",
     "conversations",
+    "discover",
     "mail",
     "media",
     "memories",

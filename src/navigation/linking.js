@@ -7,11 +7,18 @@ import { routeOpened, routeRequested, selectPendingRoute } from './navigationSli
 
 // React Native's URL class misparses custom schemes.
 const SHARE_LINK_PATTERN = /^(?:thirdhalf:\/|https?:\/\/[^/]+)\/s\/([a-z0-9]+)/i;
+const PROFILE_LINK_PATTERN = /^(?:thirdhalf:\/|https?:\/\/[^/]+)\/u\/([0-9a-f-]{36})/i;
+const MERGE_TOKEN_PATTERN = /[?&]mergeToken=([\w.-]+)/;
 
 /** Returns the `{name, params}` of the screen that `url` opens, or null. */
 export function parseLink(url) {
-  const match = SHARE_LINK_PATTERN.exec(url);
-  return match && { name: 'SessionPreview', params: { shareCode: match[1] } };
+  const shareCode = SHARE_LINK_PATTERN.exec(url)?.[1];
+  if (shareCode) {
+    const mergeToken = MERGE_TOKEN_PATTERN.exec(url)?.[1];
+    return { name: 'SessionPreview', params: { shareCode, mergeToken } };
+  }
+  const userId = PROFILE_LINK_PATTERN.exec(url)?.[1];
+  return userId ? { name: 'UserProfile', params: { userId: userId.toLowerCase() } } : null;
 }
 
 /** Stores each incoming link as the pending route, which survives sign-in and profile setup. */

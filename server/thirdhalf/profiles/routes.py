@@ -1,9 +1,20 @@
-from fastapi import APIRouter
+from typing import Annotated
+from uuid import UUID
 
-from thirdhalf.auth.dependencies import SignedInUser
+from fastapi import APIRouter, Query
+
+from thirdhalf.auth.dependencies import CurrentUser, SignedInUser
 from thirdhalf.core.database import open_transaction
-from thirdhalf.profiles import account
-from thirdhalf.profiles.schemas import AccountUpdate
+from thirdhalf.core.pagination import PageQuery
+from thirdhalf.profiles import account, blocking, contacts, teammates, user_profile, weekly_progress
+from thirdhalf.profiles.schemas import (
+    AccountUpdate,
+    BlockedUserPage,
+    ContactPage,
+    TeammatePage,
+    UserProfile,
+    WeeklyProgress,
+)
 from thirdhalf.users.models import User
 from thirdhalf.users.schemas import Account, build_account
 
@@ -20,3 +31,59 @@ def get_account(user: SignedInUser) -> Account:
 def update_account(body: AccountUpdate, user: SignedInUser) -> Account:
     with open_transaction() as db:
         return build_account(account.update_account(db, user_id=user.id, changes=body))
+
+
+@router.get("/me/weekly-progress")
+def get_weekly_progress(
+    time_zone: Annotated[str, Query(alias="timeZone")], user: CurrentUser
+) -> WeeklyProgress:
+    with open_transaction() as db:
+        return weekly_progress.get_weekly_progress(db, user_id=user.id, time_zone=time_zone)
+
+
+@router.get("/me/contacts")
+def list_contacts(query: Annotated[PageQuery, Query()], user: CurrentUser) -> ContactPage:
+    with open_transaction() as db:
+        return contacts.list_contacts(db, owner_id=user.id, query=query)
+
+
+@router.put("/me/contacts/{user_id}", status_code=204)
+def add_contact(user_id: UUID, user: CurrentUser) -> None:
+    with open_transaction() as db:
+        contacts.add_contact(db, owner_id=user.id, contact_id=user_id)
+
+
+@router.delete("/me/contacts/{user_id}", status_code=204)
+def remove_contact(user_id: UUID, user: CurrentUser) -> None:
+    with open_transaction() as db:
+        contacts.remove_contact(db, owner_id=user.id, contact_id=user_id)
+
+
+@router.get("/me/teammates")
+def list_teammates(query: Annotated[PageQuery, Query()], user: CurrentUser) -> TeammatePage:
+    with open_transaction() as db:
+        return teammates.list_teammates(db, user_id=user.id, query=query)
+
+
+@router.get("/me/blocks")
+def list_blocked_users(query: Annotated[PageQuery, Query()], user: CurrentUser) -> BlockedUserPage:
+    with open_transaction() as db:
+        return blocking.list_blocked_users(db, blocker_id=user.id, query=query)
+
+
+@router.put("/me/blocks/{user_id}", status_code=204)
+def block_user(user_id: UUID, user: CurrentUser) -> None:
+    with open_transaction() as db:
+        blocking.block_user(db, blocker_id=user.id, blocked_id=user_id)
+
+
+@router.delete("/me/blocks/{user_id}", status_code=204)
+def unblock_user(user_id: UUID, user: CurrentUser) -> None:
+    with open_transaction() as db:
+        blocking.unblock_user(db, blocker_id=user.id, blocked_id=user_id)
+
+
+@router.get("/users/{user_id}")
+def get_user_profile(user_id: UUID, user: CurrentUser) -> UserProfile:
+    with open_transaction() as db:
+        return user_profile.get_user_profile(db, user_id=user_id, viewer_id=user.id)

@@ -1,1 +1,5 @@
-export const PROFILE_SCREENS = {};
+import { UserProfileScreen } from './screens/UserProfileScreen';
+
+export const PROFILE_SCREENS = {
+  UserProfile: UserProfileScreen,
+};

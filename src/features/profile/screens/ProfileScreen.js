@@ -1,37 +1,80 @@
-import { Avatar } from '../../../components/Avatar';
-import { Button } from '../../../components/Button';
-import { FormScrollView } from '../../../components/FormScrollView';
-import { ListRow } from '../../../components/ListRow';
+import { useScrollToTop } from '@react-navigation/native';
+import { useRef } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { ErrorState } from '../../../components/ErrorState';
 import { Screen } from '../../../components/Screen';
-import { SectionHeader } from '../../../components/SectionHeader';
-import { TabHeader } from '../../../components/TabHeader';
-import { useSignOutMutation } from '../../auth/authQueries';
-import { AppearancePicker } from '../../settings/components/AppearancePicker';
-import { useAccountQuery } from '../profileQueries';
+import { SkeletonBlock } from '../../../components/Skeleton';
+import { usePullToRefresh } from '../../../components/usePullToRefresh';
+import { useRefetchOnScreenFocus } from '../../../components/useRefetchOnScreenFocus';
+import { radii, spacing } from '../../../theme/theme';
+import { ContactSection } from '../components/ContactSection';
+import { OwnProfileHeader } from '../components/OwnProfileHeader';
+import { PeopleSkeleton } from '../components/PeopleSkeleton';
+import { TeammateSection } from '../components/TeammateSection';
+import { WeeklyGoalCard } from '../components/WeeklyGoalCard';
+import {
+  useAccountQuery,
+  useContactsQuery,
+  useTeammatesQuery,
+  useWeeklyProgressQuery,
+} from '../profileQueries';
+
+function ProfilePlaceholder({ queries, onRetry }) {
+  const failedQuery = queries.find(query => query.isError && !query.data);
+  if (failedQuery) {
+    return (
+      <ErrorState title="We couldn't load your profile" query={failedQuery} onRetry={onRetry} />
+    );
+  }
+  return (
+    <PeopleSkeleton>
+      <SkeletonBlock height={214} radius={radii.hero} />
+    </PeopleSkeleton>
+  );
+}
 
 export function ProfileScreen() {
   const { data: account } = useAccountQuery();
-  const signOutMutation = useSignOutMutation();
+  const progressQuery = useWeeklyProgressQuery();
+  const contactsQuery = useContactsQuery();
+  const teammatesQuery = useTeammatesQuery();
+  const queries = [progressQuery, contactsQuery, teammatesQuery];
+  useRefetchOnScreenFocus(progressQuery);
+  useRefetchOnScreenFocus(contactsQuery);
+  useRefetchOnScreenFocus(teammatesQuery);
+
+  async function refetchAll() {
+    const results = await Promise.all(queries.map(query => query.refetch()));
+    return { error: results.find(result => result.error)?.error };
+  }
+
+  const refreshControl = usePullToRefresh({ refetch: refetchAll });
+  const scrollRef = useRef(null);
+  useScrollToTop(scrollRef);
+
   return (
     <Screen>
-      <TabHeader title="Profile" />
-      <FormScrollView>
-        <ListRow
-          leading={<Avatar avatar={account.avatar} size={64} />}
-          title={account.displayName}
-          subtitle={account.email}
-        />
-        <SectionHeader title="Appearance" />
-        <AppearancePicker />
-        <SectionHeader title="Account" />
-        <Button
-          variant="secondary"
-          icon="logout"
-          label="Sign out"
-          isLoading={signOutMutation.isPending}
-          onPress={() => signOutMutation.mutate()}
-        />
-      </FormScrollView>
+      <OwnProfileHeader account={account} progress={progressQuery.data} />
+      <ScrollView
+        ref={scrollRef}
+        contentContainerStyle={styles.content}
+        refreshControl={refreshControl}
+      >
+        {queries.every(query => query.data) ? (
+          <>
+            <WeeklyGoalCard progress={progressQuery.data} weeklyGoal={account.weeklyGoal} />
+            <ContactSection query={contactsQuery} />
+            <TeammateSection query={teammatesQuery} />
+          </>
+        ) : (
+          <ProfilePlaceholder queries={queries} onRetry={refetchAll} />
+        )}
+      </ScrollView>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, gap: spacing.md, padding: spacing.gutter, paddingTop: 0 },
+});

@@ -1,0 +1,64 @@
+"""Discover's expressions over the sessions table, and the partial indexes that serve them.
+
+Constants are inlined in the SQL: a prepared statement cannot match these indexes otherwise.
+"""
+
+from sqlalchemy import (
+    ColumnElement,
+    Function,
+    Index,
+    Text,
+    and_,
+    func,
+    literal,
+    literal_column,
+    quoted_name,
+)
+
+from thirdhalf.sessions.models import (
+    RESTAURANT_PENDING_STATUSES,
+    SessionStatus,
+    SportSession,
+    Visibility,
+)
+
+DISCOVERABLE_STATUSES = (SessionStatus.VOTING, *RESTAURANT_PENDING_STATUSES)
+COMBINING_MARK_PATTERN = r"[\u0300-\u036f]"
+
+
+def inline_text(value: str) -> ColumnElement[str]:
+    return literal(str(value), Text, literal_execute=True)
+
+
+def remove_accents(text: ColumnElement[str]) -> ColumnElement[str]:
+    # The quotes select the function instead of the NORMALIZE keyword, whose syntax differs.
+    decomposed_text = Function(
+        quoted_name("normalize", quote=True), text, inline_text("NFKD"), type_=Text
+    )
+    return func.regexp_replace(
+        decomposed_text, *map(inline_text, [COMBINING_MARK_PATTERN, "", "g"]), type_=Text
+    )
+
+
+IS_DISCOVERABLE = and_(
+    SportSession.visibility == inline_text(Visibility.PUBLIC),
+    SportSession.status.in_([inline_text(status) for status in DISCOVERABLE_STATUSES]),
+)
+SPOT_LOCATION = func.geography(
+    func.ST_Point(SportSession.spot_lon, SportSession.spot_lat, literal_column("4326"))
+)
+SEARCH_TEXT = remove_accents(SportSession.sport + inline_text(" ") + SportSession.spot_name)
+
+Index(
+    "ix_sessions_discover_location",
+    SPOT_LOCATION,
+    postgresql_using="gist",
+    postgresql_where=IS_DISCOVERABLE,
+)
+Index(
+    "ix_sessions_discover_search_text",
+    SEARCH_TEXT.label("search_text"),
+    postgresql_using="gin",
+    postgresql_ops={"search_text": "gin_trgm_ops"},
+    postgresql_where=IS_DISCOVERABLE,
+)
