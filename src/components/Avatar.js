@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { avatarColors, radii } from '../theme/theme';
+import { RemoteImage } from './RemoteImage';
 import { Text } from './Text';
 
 /** @param {{avatar: import('../api/schema').Avatar, size?: number}} props */
@@ -16,6 +17,7 @@ export function Avatar({ avatar, size = 44 }) {
       >
         {avatar.initial}
       </Text>
+      {avatar.photoUrl && <RemoteImage url={avatar.photoUrl} />}
     </View>
   );
 }
