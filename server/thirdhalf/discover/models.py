@@ -47,7 +47,10 @@ IS_DISCOVERABLE = and_(
 SPOT_LOCATION = func.geography(
     func.ST_Point(SportSession.spot_lon, SportSession.spot_lat, literal_column("4326"))
 )
-SEARCH_TEXT = remove_accents(SportSession.sport + inline_text(" ") + SportSession.spot_name)
+# `op` renders the parentheses of PostgreSQL's own text of the index, which Alembic compares.
+SEARCH_TEXT = remove_accents(
+    SportSession.sport.op("||")(inline_text(" ")).op("||")(SportSession.spot_name)
+)
 
 Index(
     "ix_sessions_discover_location",
