@@ -70,7 +70,7 @@ test('a vote that failed offline can be saved again', async ({ openPage, organis
   await fillField(page, 'Your name', 'Sam');
   await page.context().setOffline(true);
   await getSlot(page, '8 Jul').click();
-  await page.getByText("We couldn't save your vote").waitFor();
+  await page.getByText("We couldn't save your answer").waitFor();
 
   await page.context().setOffline(false);
   await pressButton(page, 'Save');

@@ -25,6 +25,7 @@ from thirdhalf.sessions.routes import router as sessions_router
 from thirdhalf.sockets.server import create_socket_app
 from thirdhalf.web_pages.account_routes import router as account_page_router
 from thirdhalf.web_pages.app_link_routes import router as app_link_page_router
+from thirdhalf.web_pages.guest_link_routes import router as guest_link_page_router
 from thirdhalf.web_pages.information_routes import router as information_page_router
 from thirdhalf.web_pages.rendering import static_files
 from thirdhalf.web_pages.session_routes import router as session_page_router
@@ -46,6 +47,7 @@ api_router.include_router(account_data_router)
 
 page_router = APIRouter(include_in_schema=False)
 page_router.include_router(session_page_router)
+page_router.include_router(guest_link_page_router)
 page_router.include_router(account_page_router)
 page_router.include_router(information_page_router)
 page_router.include_router(unsubscribe_page_router)

@@ -13,7 +13,7 @@ from thirdhalf.notifications.models import Notification
 from thirdhalf.sessions import lifecycle
 from thirdhalf.sessions.access import get_member
 from thirdhalf.sessions.creation import create_session
-from thirdhalf.sessions.guests import set_guest_slot_votes
+from thirdhalf.sessions.guests import add_guest
 from thirdhalf.sessions.models import RestaurantOption, SportSession, Visibility
 from thirdhalf.sessions.participants import join_session
 from thirdhalf.sessions.request_schemas import SessionCreateRequest, SlotInput
@@ -23,6 +23,7 @@ from thirdhalf.sessions.slots import list_slots
 
 SEED_NAMES = ("Léa", "Sam", "Noor", "Tom")
 SEED_PASSWORD = "play-and-eat"
+MAX_PLAYERS = {"Padel": 4, "Football": 10}
 SPOTS = {
     "Kaisaniemen puisto": (60.1750, 24.9457),
     "Kaisaniemen tenniskentät": (60.1742, 24.9458),
@@ -65,6 +66,7 @@ def seed_session(
         spot_lat=SPOTS[spot_name][0],
         spot_lon=SPOTS[spot_name][1],
         visibility=visibility,
+        max_players=MAX_PLAYERS.get(sport),
         slots=[
             SlotInput(local_start=datetime.combine(today + timedelta(days), start), duration_min=90)
             for days, start in starts
@@ -75,16 +77,14 @@ def seed_session(
     slots = list_slots(db, session_id=session.id)
     for name, slot_indexes in votes.items():
         slot_ids = [slots[index].id for index in slot_indexes]
-        if name not in user_ids:
-            set_guest_slot_votes(
-                db, session=session, guest_token=name, display_name=name, slot_ids=slot_ids
+        if name in user_ids:
+            voter = join_session(
+                db, session=session, user_id=user_ids[name], share_code=session.share_code
             )
-            continue
-        member = join_session(
-            db, session=session, user_id=user_ids[name], share_code=session.share_code
-        )
+        else:
+            voter = add_guest(db, session=session, display_name=name)
         if slot_ids:
-            set_slot_votes(db, session=session, participant=member, slot_ids=slot_ids)
+            set_slot_votes(db, session=session, participant=voter, slot_ids=slot_ids)
     return session
 
 

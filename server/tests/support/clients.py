@@ -82,6 +82,22 @@ class UserClient(TestClient):
         body = {"optionId": None if option_index is None else options[option_index]["id"]}
         return self.post(f"/sessions/{session['id']}/finalise", json=body)
 
+    def set_attendance(self, session, is_attending):
+        return self.put(f"/sessions/{session['id']}/attendance", json={"attending": is_attending})
+
+    def get_attendance(self, session):
+        participants = self.get_participants(session)
+        return {name: participant["attendance"] for name, participant in participants.items()}
+
+    def update_settings(self, session, **changes):
+        names = ["spotName", "spotLat", "spotLon", "note", "maxPlayers"]
+        body = {name: session[name] for name in names} | changes
+        return self.put(f"/sessions/{session['id']}/settings", json=body)
+
+    def repeat_session(self, session, new_session_id=None):
+        body = {"id": new_session_id or str(uuid4())}
+        return self.post(f"/sessions/{session['id']}/repeat", json=body).raise_for_status().json()
+
     def cancel_session(self, session):
         return self.post(f"/sessions/{session['id']}/cancel")
 
@@ -91,10 +107,13 @@ class Guest(TestClient):
         return self.get(f"/s/{session['shareCode']}")
 
     def set_slot_votes(self, session, display_name, slot_indexes, **fields):
-        form = {"displayName": display_name, "slotIds": get_slot_ids(session, slot_indexes)}
-        return self.post(
-            f"/s/{session['shareCode']}/slot-votes", data=form | fields, follow_redirects=False
+        slot_ids = get_slot_ids(session, slot_indexes)
+        return self.submit_form(
+            session, "slot-votes", displayName=display_name, slotIds=slot_ids, **fields
         )
+
+    def submit_form(self, session, action, **fields):
+        return self.post(f"/s/{session['shareCode']}/{action}", data=fields, follow_redirects=False)
 
 
 def create_user(app, display_name):

@@ -1,34 +1,48 @@
 from dataclasses import dataclass
+from datetime import datetime
 
 from sqlalchemy import Float, func, select
 from sqlalchemy.orm import Session
 
 from thirdhalf.places.geography import build_point
 from thirdhalf.places.models import IS_RESTAURANT, Place
+from thirdhalf.places.opening_hours import OpeningStatus, evaluate_opening_hours
 
 SEARCH_RADII_METERS = (1500, 5000)
 MAX_RESTAURANT_COUNT = 10
+MAX_CANDIDATE_COUNT = 100
 
 
 @dataclass(frozen=True)
 class NearbyRestaurant:
     place: Place
     distance_meters: int
+    opening_status: OpeningStatus
 
 
-def find_nearby_restaurants(db: Session, *, lat: float, lon: float) -> list[NearbyRestaurant]:
-    """Return the nearest restaurants inside the first search radius that contains any."""
+def find_nearby_restaurants(
+    db: Session, *, lat: float, lon: float, meal_start: datetime, time_zone: str
+) -> list[NearbyRestaurant]:
+    """Return the nearest restaurants that are not known to be closed at `meal_start`.
+
+    The result comes from the first search radius that contains any.
+    """
     origin = build_point(lat=lat, lon=lon)
     distance = Place.location.op("<->", return_type=Float[float]())(origin)
     for radius_meters in SEARCH_RADII_METERS:
-        rows = db.execute(
+        candidates = db.execute(
             select(Place, distance)
             .where(IS_RESTAURANT, func.ST_DWithin(Place.location, origin, radius_meters))
             .order_by(distance)
-            .limit(MAX_RESTAURANT_COUNT)
-        ).all()
-        if rows:
-            return [NearbyRestaurant(place, round(meters)) for place, meters in rows]
+            .limit(MAX_CANDIDATE_COUNT)
+        )
+        restaurants = []
+        for place, meters in candidates:
+            status = evaluate_opening_hours(place, instant=meal_start, time_zone=time_zone)
+            if status.is_open is not False:
+                restaurants.append(NearbyRestaurant(place, round(meters), status))
+        if restaurants:
+            return restaurants[:MAX_RESTAURANT_COUNT]
     return []
 
 

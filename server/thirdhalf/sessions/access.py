@@ -5,8 +5,16 @@ from uuid import UUID
 from sqlalchemy import select, update
 from sqlalchemy.orm import Session
 
+from thirdhalf.core.clock import get_now
 from thirdhalf.core.errors import ConflictError, ForbiddenError, NotFoundError
-from thirdhalf.sessions.models import Participant, SessionStatus, SportSession
+from thirdhalf.sessions.models import (
+    SCHEDULED_STATUSES,
+    Participant,
+    SessionStatus,
+    Slot,
+    SportSession,
+)
+from thirdhalf.users.models import User
 
 
 class SessionNotFoundError(NotFoundError):
@@ -41,6 +49,31 @@ def get_member(db: Session, *, session_id: UUID, user_id: UUID) -> Participant:
     return member
 
 
+def list_participants(db: Session, *, session_id: UUID) -> list[Participant]:
+    statement = select(Participant).filter_by(session_id=session_id)
+    return list(db.scalars(statement.order_by(Participant.joined_at)))
+
+
+def get_participant(db: Session, *, session_id: UUID, participant_id: UUID) -> Participant:
+    participant = db.get(Participant, participant_id)
+    if participant is None or participant.session_id != session_id:
+        raise NotFoundError(
+            "participant_not_found", f"session {session_id} has no participant {participant_id}"
+        )
+    return participant
+
+
+def get_guest(db: Session, *, session_id: UUID, participant_id: UUID) -> Participant:
+    participant = get_participant(db, session_id=session_id, participant_id=participant_id)
+    if participant.user_id is not None:
+        raise ConflictError("guest_required", f"participant {participant_id} has an account")
+    return participant
+
+
+def get_display_name(db: Session, participant: Participant) -> str:
+    return participant.guest_name or db.get_one(User, participant.user_id).display_name or ""
+
+
 def get_member_revision(db: Session, *, session_id: UUID, user_id: UUID) -> int:
     """Return the session's revision, provided that `user_id` is a member."""
     revision = db.scalar(
@@ -69,3 +102,12 @@ def require_status(session: SportSession, *allowed_statuses: SessionStatus) -> N
             f"session_{session.status}",
             f"session status is {session.status}; expected {' or '.join(allowed_statuses)}",
         )
+
+
+def get_upcoming_locked_slot(db: Session, *, session: SportSession) -> Slot:
+    """Return the locked slot, provided that it has not started."""
+    require_status(session, *SCHEDULED_STATUSES)
+    slot = db.get_one(Slot, session.locked_slot_id)
+    if slot.start <= get_now():
+        raise ConflictError("session_started", f"session started at {slot.start.isoformat()}")
+    return slot

@@ -1,63 +1,58 @@
-"""Socket events and stored notifications for the members of a session."""
+"""Stored notifications for a session's members, and emails for its guests."""
 
 from uuid import UUID
 
-from sqlalchemy import select
 from sqlalchemy.orm import Session
 
-from thirdhalf.core.events import get_member_room, get_user_room, publish_event
 from thirdhalf.notifications.creation import create_notifications
 from thirdhalf.notifications.models import NotificationKind
+from thirdhalf.sessions.access import get_member, list_participants
+from thirdhalf.sessions.guest_mail import email_guests
 from thirdhalf.sessions.models import Participant, SportSession
-from thirdhalf.sessions.response_schemas import SessionEvent
 
 
-def list_member_ids(db: Session, *, session_id: UUID) -> list[UUID]:
-    user_ids = db.scalars(select(Participant.user_id).filter_by(session_id=session_id))
-    return [user_id for user_id in user_ids if user_id is not None]
-
-
-def build_session_event(session: SportSession) -> SessionEvent:
-    return SessionEvent(session_id=session.id, revision=session.revision, status=session.status)
-
-
-def publish_to_members(db: Session, *, session: SportSession, name: str) -> None:
-    user_ids = list_member_ids(db, session_id=session.id)
-    rooms = [get_member_room("session", session.id, user_id) for user_id in user_ids]
-    publish_event(db, name=name, payload=build_session_event(session), rooms=rooms)
-
-
-def publish_vote_change(db: Session, *, session: SportSession) -> None:
-    """Announce a change of votes, or of the slots, options or participants that they reference."""
-    publish_to_members(db, session=session, name="vote:changed")
-
-
-def publish_status_change(db: Session, *, session: SportSession) -> None:
-    publish_to_members(db, session=session, name="session:status")
-
-
-def publish_removal(db: Session, *, session: SportSession, user_id: UUID) -> None:
-    """Tell every device of a former member to drop the session."""
-    payload = build_session_event(session)
-    publish_event(db, name="session:removed", payload=payload, rooms=[get_user_room(user_id)])
-
-
-def notify_members(
+def notify_participants(
     db: Session,
     *,
     session: SportSession,
-    actor_id: UUID | None,
     kind: NotificationKind,
     title: str,
     body: str,
+    actor_id: UUID | None = None,
+    recipients: list[Participant] | None = None,
 ) -> None:
-    """Notify every member except `actor_id`, the user who caused the event."""
-    member_ids = list_member_ids(db, session_id=session.id)
+    """Notify `recipients`, by default everyone, except `actor_id`, who caused the event."""
+    if recipients is None:
+        recipients = list_participants(db, session_id=session.id)
+    user_ids = [recipient.user_id for recipient in recipients if recipient.user_id is not None]
     create_notifications(
         db,
-        user_ids=[user_id for user_id in member_ids if user_id != actor_id],
+        user_ids=[user_id for user_id in user_ids if user_id != actor_id],
         kind=kind,
         session_id=session.id,
         title=title,
         body=body,
+    )
+    if kind != NotificationKind.ARRIVAL:
+        email_guests(db, session=session, guests=recipients, subject=title, text=body)
+
+
+def notify_organiser(
+    db: Session,
+    *,
+    session: SportSession,
+    kind: NotificationKind,
+    title: str,
+    body: str,
+    actor_id: UUID | None = None,
+) -> None:
+    organiser = get_member(db, session_id=session.id, user_id=session.organiser_id)
+    notify_participants(
+        db,
+        session=session,
+        kind=kind,
+        title=title,
+        body=body,
+        actor_id=actor_id,
+        recipients=[organiser],
     )

@@ -4,7 +4,7 @@ from icalendar import Calendar, Event
 
 from thirdhalf.core.clock import get_now
 from thirdhalf.core.errors import ConflictError
-from thirdhalf.sessions.lifecycle import get_meal_end
+from thirdhalf.sessions.meal import get_meal_end
 from thirdhalf.sessions.models import SessionStatus
 from thirdhalf.sessions.response_schemas import (
     CalendarEvent,
@@ -15,7 +15,12 @@ from thirdhalf.sessions.response_schemas import (
 
 
 def build_calendar_event(
-    *, sport: str, spot_name: str, slot: SlotTime, restaurant: RestaurantOptionDetail | None
+    *,
+    sport: str,
+    spot_name: str,
+    note: str,
+    slot: SlotTime,
+    restaurant: RestaurantOptionDetail | None,
 ) -> CalendarEvent:
     title = sport
     notes = f"Act 1: {sport} at {spot_name}, {slot.local_start:%H:%M} – {slot.local_end:%H:%M}"
@@ -28,7 +33,7 @@ def build_calendar_event(
         start=slot.start,
         end=get_meal_end(start=slot.start, duration_min=slot.duration_min),
         location=spot_name,
-        notes=notes,
+        notes=f"{notes}\n{note}".strip(),
     )
 
 

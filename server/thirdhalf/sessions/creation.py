@@ -15,8 +15,10 @@ from thirdhalf.sessions.share_codes import generate_share_code
 from thirdhalf.sessions.slots import add_slots
 
 
-def create_session(db: Session, *, organiser_id: UUID, request: SessionCreateRequest) -> None:
-    """Create the session, unless an earlier attempt of the same organiser did."""
+def create_session(
+    db: Session, *, organiser_id: UUID, request: SessionCreateRequest
+) -> SportSession | None:
+    """Return the new session, or None if an earlier attempt of the organiser created it."""
     session = db.scalar(
         insert(SportSession)
         .values(
@@ -28,6 +30,8 @@ def create_session(db: Session, *, organiser_id: UUID, request: SessionCreateReq
             spot_lon=request.spot_lon,
             time_zone=find_time_zone(lat=request.spot_lat, lon=request.spot_lon),
             visibility=request.visibility,
+            note=request.note,
+            max_players=request.max_players,
             share_code=generate_share_code(),
         )
         .on_conflict_do_nothing(index_elements=[SportSession.id])
@@ -36,8 +40,9 @@ def create_session(db: Session, *, organiser_id: UUID, request: SessionCreateReq
     if session is None:
         if db.get_one(SportSession, request.id).organiser_id != organiser_id:
             raise ConflictError("session_id_taken", f"id {request.id} is in use", field="id")
-        return
+        return None
     create_session_conversation(db, session_id=session.id)
     add_conversation_member(db, session_id=session.id, user_id=organiser_id, sees_history=True)
     db.add(Participant(session_id=session.id, user_id=organiser_id))
     add_slots(db, session=session, slot_inputs=request.slots)
+    return session

@@ -7,11 +7,12 @@ from sqlalchemy import bindparam, func, select
 from sqlalchemy.orm import Session
 
 from thirdhalf.core.pagination import AnyRow
-from thirdhalf.places.time_zones import format_time_zone
+from thirdhalf.places.time_zones import convert_to_wall_time, format_time_zone
 from thirdhalf.sessions.access import SessionNotFoundError
 from thirdhalf.sessions.calendar_file import build_calendar_event
-from thirdhalf.sessions.lifecycle import can_decide_restaurant
+from thirdhalf.sessions.meal import can_decide_restaurant
 from thirdhalf.sessions.models import (
+    Attendance,
     Participant,
     RestaurantOption,
     RestaurantVote,
@@ -40,6 +41,9 @@ SELECT_PARTICIPANTS = (
         Participant.id,
         Participant.user_id,
         Participant.attendance,
+        func.rank()
+        .over(partition_by=Participant.attendance, order_by=Participant.waitlist_order)
+        .label("attendance_rank"),
         User.photo_id,
         func.coalesce(Participant.guest_name, User.display_name).label("display_name"),
     )
@@ -82,10 +86,12 @@ def build_participant(row: AnyRow, *, organiser_id: UUID, show_names: bool) -> P
         role = Role.GUEST
     else:
         role = Role.ORGANISER if row.user_id == organiser_id else Role.MEMBER
-    avatar = build_avatar(
-        owner_id=row.user_id or row.id, display_name=row.display_name, photo_id=row.photo_id
-    )
     is_identified = show_names or role == Role.ORGANISER
+    avatar = build_avatar(
+        owner_id=row.user_id or row.id,
+        display_name=row.display_name,
+        photo_id=row.photo_id if is_identified else None,
+    )
     return ParticipantDetail(
         id=row.id,
         user_id=row.user_id if is_identified else None,
@@ -93,6 +99,7 @@ def build_participant(row: AnyRow, *, organiser_id: UUID, show_names: bool) -> P
         avatar=avatar,
         role=role,
         attendance=row.attendance,
+        waitlist_position=row.attendance_rank if row.attendance == Attendance.WAITLISTED else None,
     )
 
 
@@ -136,6 +143,7 @@ def get_session_detail(
         calendar_event = build_calendar_event(
             sport=session.sport,
             spot_name=session.spot_name,
+            note=session.note if is_participant else "",
             slot=next(slot for slot in slots if slot.id == session.locked_slot_id),
             restaurant=next((item for item in options if item.id == session.restaurant_id), None),
         )
@@ -158,6 +166,13 @@ def get_session_detail(
         visibility=session.visibility,
         share_code=session.share_code if is_participant else None,
         share_url=build_share_url(session.share_code) if is_participant else None,
+        note=session.note if is_participant else "",
+        max_players=session.max_players,
+        local_vote_deadline=session.vote_deadline
+        and convert_to_wall_time(session.vote_deadline, session.time_zone),
+        locks_at_deadline=session.locks_at_deadline,
+        next_reminder_at=session.next_reminder_at,
+        next_session_id=session.next_session_id if user_id == session.organiser_id else None,
         organiser_name=members[session.organiser_id].display_name,
         viewer_participant_id=viewer_id,
         locked_slot_id=session.locked_slot_id,

@@ -1,75 +1,89 @@
 """The status transitions of a session. The caller holds the lock on the session row."""
 
-from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import select, update
+from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from thirdhalf.core.clock import get_now
 from thirdhalf.core.errors import ConflictError
 from thirdhalf.core.text import isolate_direction
 from thirdhalf.notifications.models import NotificationKind
-from thirdhalf.places.time_zones import convert_to_wall_time
-from thirdhalf.sessions.access import require_status
-from thirdhalf.sessions.announcements import notify_members, publish_status_change
+from thirdhalf.sessions.access import get_member, list_participants, require_status
+from thirdhalf.sessions.announcements import notify_participants
+from thirdhalf.sessions.attendance import assign_places
+from thirdhalf.sessions.events import publish_status_change
+from thirdhalf.sessions.meal import can_decide_restaurant, get_meal_end
 from thirdhalf.sessions.models import (
-    MEAL_DURATION,
     OPEN_STATUSES,
     RESTAURANT_PENDING_STATUSES,
     SCHEDULED_STATUSES,
     Attendance,
-    Participant,
     RestaurantOption,
     SessionStatus,
     Slot,
     SlotVote,
     SportSession,
 )
-from thirdhalf.sessions.restaurant_options import add_nearby_options, get_option
+from thirdhalf.sessions.restaurant_options import get_option, refresh_options
 from thirdhalf.sessions.restaurant_votes import find_sole_leader
-from thirdhalf.sessions.slot_times import format_day_and_time
+from thirdhalf.sessions.slot_votes import add_slot_votes
 from thirdhalf.sessions.slots import get_slot
-from thirdhalf.sessions.titles import format_session_title
+from thirdhalf.sessions.titles import format_schedule, format_session_title
 
 
-def get_meal_end(*, start: datetime, duration_min: int) -> datetime:
-    return start + timedelta(minutes=duration_min) + MEAL_DURATION
+def clear_vote_deadline(session: SportSession) -> None:
+    session.vote_deadline = None
+    session.deadline_reminder_at = None
+    session.locks_at_deadline = False
 
 
-def can_decide_restaurant(*, status: SessionStatus, is_decided: bool, meal_end: datetime) -> bool:
-    """After the slot ends, the organiser can settle an undecided vote until `meal_end`."""
-    if status == SessionStatus.DONE:
-        return not is_decided and get_now() < meal_end
-    return status in RESTAURANT_PENDING_STATUSES
+def announce_lock(db: Session, *, session: SportSession, slot: Slot, actor_id: UUID | None) -> None:
+    participants = list_participants(db, session_id=session.id)
+    waitlist = [item for item in participants if item.attendance == Attendance.WAITLISTED]
+    others = [item for item in participants if item not in waitlist]
+    schedule = format_schedule(session, slot)
+    for recipients, body in [
+        (others, schedule),
+        (waitlist, f"{schedule}. You're on the waitlist."),
+    ]:
+        notify_participants(
+            db,
+            session=session,
+            recipients=recipients,
+            actor_id=actor_id,
+            kind=NotificationKind.LOCKED,
+            title=f"{isolate_direction(session.sport)} is locked in",
+            body=body,
+        )
 
 
-def lock_session(db: Session, *, session: SportSession, slot_id: UUID) -> None:
+def lock_session(
+    db: Session,
+    *,
+    session: SportSession,
+    slot_id: UUID,
+    adds_organiser_vote: bool = False,
+    is_automatic: bool = False,
+) -> None:
     require_status(session, SessionStatus.VOTING)
     slot = get_slot(db, session_id=session.id, slot_id=slot_id)
     if slot.start <= get_now():
         raise ConflictError("slot_in_past", f"slot {slot_id} started at {slot.start.isoformat()}")
-    voter_ids = db.scalars(select(SlotVote.participant_id).filter_by(slot_id=slot_id)).all()
+    if adds_organiser_vote:
+        organiser = get_member(db, session_id=session.id, user_id=session.organiser_id)
+        add_slot_votes(db, participant=organiser, slot_ids={slot_id})
+    select_voter_ids = select(SlotVote.participant_id).filter_by(slot_id=slot_id)
+    voter_ids = list(db.scalars(select_voter_ids.order_by(SlotVote.id)))
     if not voter_ids:
         raise ConflictError("slot_without_votes", f"slot {slot_id} has no votes")
 
-    db.execute(
-        update(Participant)
-        .where(Participant.id.in_(voter_ids))
-        .values(attendance=Attendance.CONFIRMED)
-    )
-    options = add_nearby_options(db, session=session)
     session.locked_slot_id = slot_id
-    session.status = SessionStatus.RESTAURANT_VOTING if options else SessionStatus.LOCKED
-
-    local_start = convert_to_wall_time(slot.start, session.time_zone)
-    notify_members(
-        db,
-        session=session,
-        actor_id=session.organiser_id,
-        kind=NotificationKind.LOCKED,
-        title=f"{isolate_direction(session.sport)} is locked in",
-        body=f"{format_day_and_time(local_start)} at {isolate_direction(session.spot_name)}",
+    clear_vote_deadline(session)
+    assign_places(db, session=session, voter_ids=voter_ids)
+    refresh_options(db, session=session)
+    announce_lock(
+        db, session=session, slot=slot, actor_id=None if is_automatic else session.organiser_id
     )
     publish_status_change(db, session=session)
 
@@ -80,7 +94,7 @@ def decide_restaurant(
     session.restaurant_id = option.id if option else None
     session.is_restaurant_decided = True
     plan = f"then {isolate_direction(option.name)}" if option else "no restaurant this time"
-    notify_members(
+    notify_participants(
         db,
         session=session,
         actor_id=actor_id,
@@ -122,7 +136,7 @@ def cancel_session(db: Session, *, session: SportSession, actor_id: UUID | None)
     require_status(session, *OPEN_STATUSES)
     session.status = SessionStatus.CANCELLED
     title = format_session_title(sport=session.sport, spot_name=session.spot_name)
-    notify_members(
+    notify_participants(
         db,
         session=session,
         actor_id=actor_id,

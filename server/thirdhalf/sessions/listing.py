@@ -92,6 +92,8 @@ def list_member_sessions(db: Session, *, user_id: UUID, query: SessionListQuery)
             SportSession.sport,
             SportSession.spot_name,
             SportSession.time_zone,
+            SportSession.max_players,
+            Participant.attendance,
             LockedSlot.start,
             LockedSlot.duration_min,
             RestaurantOption.name.label("restaurant_name"),
@@ -99,6 +101,7 @@ def list_member_sessions(db: Session, *, user_id: UUID, query: SessionListQuery)
             select(func.count()).where(is_future_slot).label("future_slot_count"),
             has_voted.label("has_voted"),
         )
+        .select_from(SportSession)
         .join(Participant, Participant.session_id == SportSession.id)
         .outerjoin(LockedSlot, LockedSlot.id == SportSession.locked_slot_id)
         .outerjoin(RestaurantOption, RestaurantOption.id == SportSession.restaurant_id)

@@ -1,15 +1,20 @@
-from datetime import datetime, timedelta
+from datetime import datetime
 from enum import StrEnum
 from typing import Annotated
 from uuid import UUID
 
-from sqlalchemy import BigInteger, CheckConstraint, ForeignKey, Identity, UniqueConstraint
+from sqlalchemy import (
+    BigInteger,
+    CheckConstraint,
+    DateTime,
+    ForeignKey,
+    Identity,
+    UniqueConstraint,
+    false,
+)
 from sqlalchemy.orm import Mapped, mapped_column
 
 from thirdhalf.core.models import CreationTime, Model, PrimaryKey
-
-# The time reserved for Act 2 after the locked slot ends.
-MEAL_DURATION = timedelta(hours=2)
 
 SessionId = Annotated[UUID, mapped_column(ForeignKey("sessions.id", ondelete="CASCADE"))]
 ParticipantId = Annotated[UUID, mapped_column(ForeignKey("participants.id", ondelete="CASCADE"))]
@@ -64,6 +69,14 @@ class SportSession(Model):
     # True once a restaurant is chosen or Act 2 is skipped. It outlives the `finalised` status.
     is_restaurant_decided: Mapped[bool] = mapped_column(default=False)
     share_code: Mapped[str] = mapped_column(unique=True)
+    vote_deadline: Mapped[datetime | None] = mapped_column(index=True)
+    locks_at_deadline: Mapped[bool] = mapped_column(server_default=false())
+    # Cleared once the reminder before the deadline has been sent.
+    deadline_reminder_at: Mapped[datetime | None] = mapped_column(index=True)
+    # The organiser cannot send another reminder before this time.
+    next_reminder_at: Mapped[datetime | None]
+    # The latest repeat of this session.
+    next_session_id: Mapped[UUID | None] = mapped_column(ForeignKey("sessions.id"))
     # Incremented by each write, so clients can order responses and events.
     revision: Mapped[int] = mapped_column(default=0)
     created_at: Mapped[CreationTime]
@@ -80,6 +93,8 @@ class Slot(Model):
     session_id: Mapped[SessionId]
     start: Mapped[datetime]
     duration_min: Mapped[int]
+    # True once the organiser has been told that the slot has enough votes.
+    was_full: Mapped[bool] = mapped_column(server_default=false())
 
 
 class Participant(Model):
@@ -97,11 +112,40 @@ class Participant(Model):
     user_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"))
     guest_name: Mapped[str | None]
     guest_name_key: Mapped[str | None]
-    guest_token_hash: Mapped[str | None] = mapped_column(index=True)
     attendance: Mapped[Attendance] = mapped_column(default=Attendance.UNANSWERED)
-    # The time of the latest slot vote request.
+    # Sorts the waitlist. The values have gaps.
+    waitlist_order: Mapped[int] = mapped_column(server_default="0")
+    is_from_discover: Mapped[bool] = mapped_column(server_default=false())
     answered_at: Mapped[datetime | None]
     joined_at: Mapped[CreationTime]
+
+
+class GuestBrowser(Model):
+    """A browser, identified by the hash of its guest token, that can answer as a guest."""
+
+    __tablename__ = "guest_browsers"
+
+    token_hash: Mapped[str] = mapped_column(primary_key=True)
+    participant_id: Mapped[ParticipantId] = mapped_column(primary_key=True, index=True)
+
+
+class PersonalLink(Model):
+    __tablename__ = "personal_links"
+
+    token_hash: Mapped[str] = mapped_column(primary_key=True)
+    participant_id: Mapped[ParticipantId] = mapped_column(index=True)
+    is_used: Mapped[bool] = mapped_column(default=False)
+
+
+class GuestSubscription(Model):
+    """The address at which a guest receives updates, once its owner has confirmed it."""
+
+    __tablename__ = "guest_subscriptions"
+
+    id: Mapped[PrimaryKey]
+    participant_id: Mapped[ParticipantId] = mapped_column(unique=True)
+    email: Mapped[str]
+    is_confirmed: Mapped[bool] = mapped_column(default=False)
 
 
 class RemovedMember(Model):
@@ -142,6 +186,8 @@ class RestaurantOption(Model):
     distance_meters: Mapped[int | None]
     cuisine: Mapped[str | None]
     rating: Mapped[float | None]
+    has_listed_hours: Mapped[bool] = mapped_column(server_default=false())
+    local_closing_time: Mapped[datetime | None] = mapped_column(DateTime(timezone=False))
     created_at: Mapped[CreationTime]
 
 

@@ -1,19 +1,28 @@
 from uuid import UUID
 
+from sqlalchemy import func, select
 from sqlalchemy.orm import Session
 
 from thirdhalf.conversations.session_conversations import (
     add_conversation_member,
     remove_conversation_member,
 )
-from thirdhalf.core.errors import ConflictError, ForbiddenError, NotFoundError
+from thirdhalf.core.errors import ConflictError, ForbiddenError
 from thirdhalf.core.text import isolate_direction
 from thirdhalf.notifications.models import NotificationKind
-from thirdhalf.sessions.access import SessionNotFoundError, find_member, require_status
-from thirdhalf.sessions.announcements import notify_members, publish_removal, publish_vote_change
+from thirdhalf.sessions.access import (
+    SessionNotFoundError,
+    find_member,
+    get_display_name,
+    get_participant,
+    list_participants,
+    require_status,
+)
+from thirdhalf.sessions.announcements import notify_participants
+from thirdhalf.sessions.attendance import announce_withdrawal, promote_waitlist, request_place
+from thirdhalf.sessions.events import publish_removal, publish_vote_change
 from thirdhalf.sessions.models import (
     OPEN_STATUSES,
-    Attendance,
     Participant,
     RemovedMember,
     SportSession,
@@ -22,62 +31,69 @@ from thirdhalf.sessions.models import (
 from thirdhalf.sessions.share_codes import parse_share_code
 from thirdhalf.sessions.titles import format_session_title
 from thirdhalf.users.blocks import is_blocked
-from thirdhalf.users.models import User
+
+MAX_PARTICIPANT_COUNT = 200
 
 
-def add_participant(
-    db: Session, *, session: SportSession, participant: Participant, display_name: str
-) -> None:
-    """Store a new member or guest and notify the other members of the arrival."""
+def add_participant(db: Session, *, session: SportSession, participant: Participant) -> None:
+    """Store a new member or guest, who has not answered yet."""
     require_status(session, *OPEN_STATUSES)
-    if session.locked_slot_id is not None:
-        participant.attendance = Attendance.CONFIRMED
+    participant_count = db.scalar(select(func.count()).where(Participant.session_id == session.id))
+    if (participant_count or 0) >= MAX_PARTICIPANT_COUNT:
+        message = f"session {session.id} has {MAX_PARTICIPANT_COUNT} participants already"
+        raise ConflictError("too_many_participants", message)
     db.add(participant)
     db.flush()
-    notify_members(
+    if participant.user_id is not None:
+        add_conversation_member(
+            db,
+            session_id=session.id,
+            user_id=participant.user_id,
+            sees_history=session.visibility == Visibility.PRIVATE,
+        )
+
+
+def announce_arrival(db: Session, *, session: SportSession, participant: Participant) -> None:
+    notify_participants(
         db,
         session=session,
         actor_id=participant.user_id,
         kind=NotificationKind.ARRIVAL,
-        title=f"{isolate_direction(display_name)} joined",
+        title=f"{isolate_direction(get_display_name(db, participant))} joined",
         body=format_session_title(sport=session.sport, spot_name=session.spot_name),
     )
-    publish_vote_change(db, session=session)
+
+
+def require_admission(db: Session, *, session: SportSession, user_id: UUID) -> None:
+    if is_blocked(db, user_id=user_id, other_id=session.organiser_id):
+        raise SessionNotFoundError(session.id)
+    if db.get(RemovedMember, {"session_id": session.id, "user_id": user_id}):
+        raise ForbiddenError("member_removed", f"caller was removed from session {session.id}")
 
 
 def join_session(
     db: Session, *, session: SportSession, user_id: UUID, share_code: str | None
 ) -> Participant:
-    """Return the user's membership, created if the session is public or `share_code` matches."""
+    """Return the user's membership, created if the session is public or `share_code` matches.
+
+    Joining after the lock also requests a place.
+    """
     member = find_member(db, session_id=session.id, user_id=user_id)
     if member is not None:
         return member
     has_share_code = parse_share_code(share_code or "") == session.share_code
     if session.visibility == Visibility.PRIVATE and not has_share_code:
         raise SessionNotFoundError(session.id)
-    if is_blocked(db, user_id=user_id, other_id=session.organiser_id):
-        raise SessionNotFoundError(session.id)
-    if db.get(RemovedMember, {"session_id": session.id, "user_id": user_id}):
-        raise ForbiddenError("member_removed", f"caller was removed from session {session.id}")
-    add_conversation_member(
-        db,
-        session_id=session.id,
-        user_id=user_id,
-        sees_history=session.visibility == Visibility.PRIVATE,
+    require_admission(db, session=session, user_id=user_id)
+    member = Participant(
+        session_id=session.id, user_id=user_id, is_from_discover=not has_share_code
     )
-    member = Participant(session_id=session.id, user_id=user_id)
-    display_name = db.get_one(User, user_id).display_name or ""
-    add_participant(db, session=session, participant=member, display_name=display_name)
+    add_participant(db, session=session, participant=member)
+    if session.locked_slot_id is not None:
+        request_place(session, list_participants(db, session_id=session.id), member)
+    announce_arrival(db, session=session, participant=member)
+    publish_vote_change(db, session=session)
     return member
-
-
-def get_participant(db: Session, *, session_id: UUID, participant_id: UUID) -> Participant:
-    participant = db.get(Participant, participant_id)
-    if participant is None or participant.session_id != session_id:
-        raise NotFoundError(
-            "participant_not_found", f"session {session_id} has no participant {participant_id}"
-        )
-    return participant
 
 
 def delete_participant(db: Session, *, session: SportSession, participant: Participant) -> None:
@@ -88,7 +104,13 @@ def delete_participant(db: Session, *, session: SportSession, participant: Parti
     if participant.user_id is not None:
         remove_conversation_member(db, session_id=session.id, user_id=participant.user_id)
         publish_removal(db, session=session, user_id=participant.user_id)
+    promote_waitlist(db, session=session)
     publish_vote_change(db, session=session)
+
+
+def leave_session(db: Session, *, session: SportSession, participant: Participant) -> None:
+    announce_withdrawal(db, session=session, participant=participant)
+    delete_participant(db, session=session, participant=participant)
 
 
 def remove_participant(db: Session, *, session: SportSession, participant_id: UUID) -> None:

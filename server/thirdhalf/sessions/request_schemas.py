@@ -24,10 +24,15 @@ ShareCodeInput = Annotated[
 ]
 
 
+WallTime = Annotated[
+    NaiveDatetime,
+    AfterValidator(truncate_to_minute),
+    Field(description="Wall time at the spot, without an offset."),
+]
+
+
 class SlotInput(Schema):
-    local_start: Annotated[NaiveDatetime, AfterValidator(truncate_to_minute)] = Field(
-        description="Wall time at the spot, without an offset."
-    )
+    local_start: WallTime
     duration_min: int = Field(ge=15, le=300)
 
 
@@ -35,21 +40,59 @@ class SlotsRequest(Schema):
     slots: list[SlotInput] = Field(min_length=1, max_length=MAX_FUTURE_SLOT_COUNT)
 
 
-class SessionCreateRequest(SlotsRequest):
-    id: UUID = Field(description="Client-generated. A repeated id returns the existing session.")
-    sport: SportName
+class SessionSettings(Schema):
+    """What the organiser can change after creation."""
+
     spot_name: PlaceName
     spot_lat: Latitude
     spot_lon: Longitude
+    note: Annotated[str, Field(max_length=200), SingleLine] = ""
+    max_players: Annotated[int, Field(ge=2, le=100)] | None = None
+
+
+class RepeatRequest(Schema):
+    id: UUID = Field(description="Client-generated. A repeated id returns the existing session.")
+
+
+class SessionCreateRequest(RepeatRequest, SessionSettings, SlotsRequest):
+    sport: SportName
     visibility: Visibility = Visibility.PRIVATE
+
+
+class VoteDeadlineRequest(Schema):
+    local_deadline: WallTime | None
+    locks_at_deadline: bool = False
+
+
+class AttendanceRequest(Schema):
+    attending: bool
+
+
+class GuestRequest(Schema):
+    display_name: str
+
+
+class InvitationRequest(Schema):
+    user_ids: list[UUID] = Field(min_length=1, max_length=100)
+
+
+class TransferRequest(Schema):
+    participant_id: UUID
+
+
+class MergeRequest(Schema):
+    merge_token: str = Field(max_length=500)
 
 
 class JoinRequest(Schema):
     share_code: ShareCodeInput
 
 
-class SlotVotesRequest(Schema):
+class SlotSelection(Schema):
     slot_ids: list[UUID] = Field(max_length=100, description="The voter's whole slot set.")
+
+
+class SlotVotesRequest(SlotSelection):
     share_code: ShareCodeInput | None = Field(
         default=None, description="Lets a non-member join a private session by voting."
     )
@@ -57,6 +100,9 @@ class SlotVotesRequest(Schema):
 
 class LockRequest(Schema):
     slot_id: UUID
+    adds_own_vote: bool = Field(
+        default=False, description="The organiser votes for the slot first."
+    )
 
 
 class RestaurantVoteRequest(Schema):

@@ -36,6 +36,7 @@ class ParticipantDetail(Schema):
     avatar: Avatar
     role: Role
     attendance: Attendance
+    waitlist_position: int | None = Field(description="1 for the next to be promoted.")
 
 
 class RestaurantOptionDetail(Schema):
@@ -48,6 +49,8 @@ class RestaurantOptionDetail(Schema):
     walking_minutes: int | None
     cuisine: str | None
     rating: float | None
+    has_listed_hours: bool
+    local_closing_time: NaiveDatetime | None = Field(description="Null if unknown or always open.")
     vote_count: int
     voter_ids: list[UUID]
 
@@ -68,6 +71,7 @@ class SessionBase(Schema):
     spot_name: str
     time_zone: str
     time_zone_label: str
+    max_players: int | None
 
 
 class SessionDetail(SessionBase):
@@ -76,6 +80,11 @@ class SessionDetail(SessionBase):
     visibility: Visibility
     share_code: str | None = Field(description="Null if the viewer is no participant.")
     share_url: str | None
+    note: str = Field(description="Empty if the viewer is no participant.")
+    local_vote_deadline: NaiveDatetime | None
+    locks_at_deadline: bool
+    next_reminder_at: datetime | None = Field(description="No reminder can be sent before it.")
+    next_session_id: UUID | None = Field(description="The latest repeat. Organiser only.")
     organiser_name: str
     viewer_participant_id: UUID | None
     locked_slot_id: UUID | None
@@ -89,6 +98,7 @@ class SessionDetail(SessionBase):
 
 class SessionSummary(SessionBase):
     is_organiser: bool
+    attendance: Attendance
     has_voted: bool = Field(description="The viewer has a vote on a future slot.")
     locked_slot: SlotTime | None
     future_slot_count: int
@@ -105,3 +115,25 @@ class SessionEvent(Schema):
     session_id: UUID
     revision: int
     status: SessionStatus
+
+
+class RecentSpot(Schema):
+    name: str
+    lat: float
+    lon: float
+
+
+class RecentSpotList(Schema):
+    items: list[RecentSpot]
+
+
+class UnreachableParticipants(Schema):
+    participant_ids: list[UUID]
+
+
+class PersonalLinkResponse(Schema):
+    url: str
+
+
+class MergePreview(Schema):
+    display_name: str

@@ -4,7 +4,7 @@ from sqlalchemy import delete, func, select
 from sqlalchemy.orm import Session
 
 from thirdhalf.sessions.access import require_status
-from thirdhalf.sessions.announcements import publish_vote_change
+from thirdhalf.sessions.events import publish_vote_change
 from thirdhalf.sessions.models import (
     Participant,
     RestaurantOption,

@@ -8,7 +8,7 @@ from thirdhalf.core.clock import get_now
 from thirdhalf.core.errors import ConflictError, InvalidInputError, NotFoundError
 from thirdhalf.places.time_zones import convert_to_utc, convert_to_wall_time
 from thirdhalf.sessions.access import require_status
-from thirdhalf.sessions.announcements import publish_vote_change
+from thirdhalf.sessions.events import publish_vote_change
 from thirdhalf.sessions.models import SessionStatus, Slot, SlotVote, SportSession
 from thirdhalf.sessions.request_schemas import MAX_FUTURE_SLOT_COUNT, SlotInput
 

@@ -12,6 +12,7 @@ from thirdhalf.core.database import open_transaction
 from thirdhalf.sessions.access import get_session_for_update
 from thirdhalf.sessions.lifecycle import cancel_session, complete_session
 from thirdhalf.sessions.models import SCHEDULED_STATUSES, SessionStatus, Slot, SportSession
+from thirdhalf.sessions.vote_deadlines import apply_vote_deadline, send_deadline_reminder
 
 UNLOCKED_SESSION_TIMEOUT = timedelta(days=7)
 
@@ -49,4 +50,17 @@ def cancel_expired_sessions() -> None:
     apply_transition(
         condition=and_(SportSession.status == SessionStatus.VOTING, ~has_recent_slot),
         transition=partial(cancel_session, actor_id=None),
+    )
+
+
+@register_periodic_task(interval_seconds=30)
+def process_vote_deadlines() -> None:
+    is_voting = SportSession.status == SessionStatus.VOTING
+    apply_transition(
+        condition=and_(is_voting, SportSession.vote_deadline <= get_now()),
+        transition=apply_vote_deadline,
+    )
+    apply_transition(
+        condition=and_(is_voting, SportSession.deadline_reminder_at <= get_now()),
+        transition=send_deadline_reminder,
     )

@@ -8,8 +8,17 @@ from sqlalchemy.orm import Session
 
 from thirdhalf.core.clock import get_now
 from thirdhalf.sessions.detail import get_session_detail
-from thirdhalf.sessions.guests import find_last_guest_name, get_active_guest, list_own_guests
-from thirdhalf.sessions.models import Attendance, Participant, SessionStatus
+from thirdhalf.sessions.guest_mail import find_subscription
+from thirdhalf.sessions.guest_merging import create_merge_token
+from thirdhalf.sessions.guest_tokens import find_last_guest_name, get_active_guest, list_own_guests
+from thirdhalf.sessions.models import (
+    OPEN_STATUSES,
+    Attendance,
+    GuestSubscription,
+    Participant,
+    SessionStatus,
+)
+from thirdhalf.sessions.repetition import find_next_share_code
 from thirdhalf.sessions.response_schemas import (
     ParticipantDetail,
     RestaurantOptionDetail,
@@ -28,6 +37,25 @@ class SessionView:
     share_code: str
     own_guests: list[Participant]
     guest_name: str
+    subscription: GuestSubscription | None
+    next_share_code: str | None
+
+    @property
+    def guest(self) -> ParticipantDetail | None:
+        guest_id = self.session.viewer_participant_id
+        return next((item for item in self.session.participants if item.id == guest_id), None)
+
+    @property
+    def is_open(self) -> bool:
+        return self.session.status in OPEN_STATUSES
+
+    @property
+    def app_url(self) -> str:
+        url = f"thirdhalf://s/{self.share_code}"
+        if self.guest is None:
+            return url
+        merge_token = create_merge_token(session_id=self.session.id, guest_id=self.guest.id)
+        return f"{url}?mergeToken={merge_token}"
 
     @property
     def title(self) -> str:
@@ -105,4 +133,8 @@ def load_session_view(
         share_code=parse_share_code(share_code),
         own_guests=own_guests,
         guest_name=guest_name or "",
+        subscription=find_subscription(db, guest_id=guest.id) if guest else None,
+        next_share_code=find_next_share_code(db, session_id=session_id, guest_token=guest_token)
+        if guest
+        else None,
     )

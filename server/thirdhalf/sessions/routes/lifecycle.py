@@ -5,7 +5,7 @@ from fastapi import APIRouter, Query
 
 from thirdhalf.auth.dependencies import CurrentUser
 from thirdhalf.core.database import open_transaction
-from thirdhalf.sessions import creation, lifecycle, listing
+from thirdhalf.sessions import creation, lifecycle, listing, recent_spots
 from thirdhalf.sessions.access import SessionNotFoundError, get_organised_session
 from thirdhalf.sessions.detail import get_session_detail
 from thirdhalf.sessions.models import OPEN_STATUSES, Visibility
@@ -16,7 +16,7 @@ from thirdhalf.sessions.request_schemas import (
     SessionListQuery,
     ShareCodeInput,
 )
-from thirdhalf.sessions.response_schemas import SessionDetail, SessionPage
+from thirdhalf.sessions.response_schemas import RecentSpotList, SessionDetail, SessionPage
 from thirdhalf.sessions.share_codes import resolve_share_code
 
 router = APIRouter(prefix="/sessions")
@@ -33,6 +33,12 @@ def create_session(body: SessionCreateRequest, user: CurrentUser) -> SessionDeta
 def list_sessions(query: Annotated[SessionListQuery, Query()], user: CurrentUser) -> SessionPage:
     with open_transaction() as db:
         return listing.list_member_sessions(db, user_id=user.id, query=query)
+
+
+@router.get("/recent-spots")
+def list_recent_spots(user: CurrentUser) -> RecentSpotList:
+    with open_transaction() as db:
+        return RecentSpotList(items=recent_spots.list_recent_spots(db, organiser_id=user.id))
 
 
 @router.get("/preview")
@@ -60,7 +66,9 @@ def get_session(session_id: UUID, user: CurrentUser) -> SessionDetail:
 def lock_session(session_id: UUID, body: LockRequest, user: CurrentUser) -> SessionDetail:
     with open_transaction() as db:
         session = get_organised_session(db, session_id=session_id, user_id=user.id)
-        lifecycle.lock_session(db, session=session, slot_id=body.slot_id)
+        lifecycle.lock_session(
+            db, session=session, slot_id=body.slot_id, adds_organiser_vote=body.adds_own_vote
+        )
         return get_session_detail(db, session_id=session_id, user_id=user.id)
 
 

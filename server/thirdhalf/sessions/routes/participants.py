@@ -4,10 +4,16 @@ from fastapi import APIRouter
 
 from thirdhalf.auth.dependencies import CurrentUser
 from thirdhalf.core.database import open_transaction
-from thirdhalf.sessions import participants
+from thirdhalf.sessions import invitations, participants
 from thirdhalf.sessions.access import get_member, get_organised_session, get_session_for_update
+from thirdhalf.sessions.attendance import set_own_attendance
 from thirdhalf.sessions.detail import get_session_detail
-from thirdhalf.sessions.request_schemas import JoinRequest
+from thirdhalf.sessions.request_schemas import (
+    AttendanceRequest,
+    InvitationRequest,
+    JoinRequest,
+    TransferRequest,
+)
 from thirdhalf.sessions.response_schemas import SessionDetail
 from thirdhalf.sessions.share_codes import resolve_share_code
 
@@ -36,7 +42,7 @@ def leave_session(session_id: UUID, user: CurrentUser) -> None:
     with open_transaction() as db:
         session = get_session_for_update(db, session_id=session_id)
         member = get_member(db, session_id=session_id, user_id=user.id)
-        participants.delete_participant(db, session=session, participant=member)
+        participants.leave_session(db, session=session, participant=member)
 
 
 @router.delete("/{session_id}/participants/{participant_id}")
@@ -44,4 +50,30 @@ def remove_participant(session_id: UUID, participant_id: UUID, user: CurrentUser
     with open_transaction() as db:
         session = get_organised_session(db, session_id=session_id, user_id=user.id)
         participants.remove_participant(db, session=session, participant_id=participant_id)
+        return get_session_detail(db, session_id=session_id, user_id=user.id)
+
+
+@router.put("/{session_id}/attendance")
+def set_attendance(session_id: UUID, body: AttendanceRequest, user: CurrentUser) -> SessionDetail:
+    """Confirm or withdraw. During voting, `attending: false` means that no slot works."""
+    with open_transaction() as db:
+        session = get_session_for_update(db, session_id=session_id)
+        member = get_member(db, session_id=session_id, user_id=user.id)
+        set_own_attendance(db, session=session, participant=member, is_attending=body.attending)
+        return get_session_detail(db, session_id=session_id, user_id=user.id)
+
+
+@router.post("/{session_id}/invitations")
+def invite_contacts(session_id: UUID, body: InvitationRequest, user: CurrentUser) -> SessionDetail:
+    with open_transaction() as db:
+        session = get_organised_session(db, session_id=session_id, user_id=user.id)
+        invitations.invite_contacts(db, session=session, user_ids=body.user_ids)
+        return get_session_detail(db, session_id=session_id, user_id=user.id)
+
+
+@router.post("/{session_id}/transfer")
+def transfer_session(session_id: UUID, body: TransferRequest, user: CurrentUser) -> SessionDetail:
+    with open_transaction() as db:
+        session = get_organised_session(db, session_id=session_id, user_id=user.id)
+        invitations.transfer_session(db, session=session, participant_id=body.participant_id)
         return get_session_detail(db, session_id=session_id, user_id=user.id)

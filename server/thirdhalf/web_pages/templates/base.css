@@ -216,3 +216,7 @@ a:active {
     transition: none !important;
   }
 }
+.stack {
+  display: grid;
+  gap: 8px;
+}

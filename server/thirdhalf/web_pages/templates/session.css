@@ -114,3 +114,57 @@ nav {
   font-size: 0.6875rem;
   text-align: center;
 }
+[data-region]:empty {
+  display: none;
+}
+#network-error {
+  position: fixed;
+  z-index: 2;
+  right: 16px;
+  bottom: 16px;
+  left: 16px;
+  max-width: 448px;
+  margin: auto;
+}
+.positive {
+  color: var(--success);
+}
+summary {
+  list-style: none;
+  cursor: pointer;
+}
+summary::-webkit-details-marker {
+  display: none;
+}
+.link.secondary {
+  color: var(--secondary);
+}
+.panel {
+  padding: 14px;
+  border: 1px solid var(--border);
+  border-radius: 16px;
+  background: var(--inset);
+}
+.panel .text-field {
+  background: var(--card);
+}
+.panel > details {
+  margin: -8px 0;
+}
+.panel > details[open] {
+  margin-bottom: 0;
+}
+.panel-summary {
+  display: flex;
+  align-items: center;
+  gap: 12px;
+  margin: -14px;
+  padding: 14px;
+}
+.panel-summary > span {
+  display: grid;
+  flex: 1;
+}
+[open] > .panel-summary {
+  margin-bottom: 0;
+}

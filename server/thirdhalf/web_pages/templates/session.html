@@ -1,5 +1,6 @@
 {% extends "base.html" %}
 {% from "macros.html" import render_brand, render_court, render_empty_state, render_icon %}
+{% from "error_messages.html" import page_errors %}
 {% block title %}{{ view.title }}{% endblock %}
 {% block head %}
   <meta name="theme-color" content="{{ view.style.color }}">
@@ -17,26 +18,31 @@
 {# The script replaces each changed data-region, or the whole page when data-layout differs. #}
 <div id="page" style="--sport: {{ view.style.color }}"
   data-url="/s/{{ view.share_code }}{% if session.viewer_participant_id %}?participantId={{ session.viewer_participant_id }}{% endif %}"
-  data-layout="{{ session.status }} {{ view.displayed_slots|map(attribute='id')|join(' ') }}">
+  data-layout="{{ session.status }} {{ view.displayed_slots|map(attribute='id')|join(' ') }}
+    {%- if view.locked_slot %} {{ session.viewer_participant_id }} {{ view.locked_slot in view.future_slots }}{% endif %}">
   {% set has_ticket = view.locked_slot and session.status != "cancelled" %}
   <header class="{{ 'plain-header' if has_ticket else 'hero' }}">
     <nav>
       {{ render_brand() }}
-      <a class="pill" href="thirdhalf://s/{{ view.share_code }}">Open in app</a>
+      <a id="app-link" class="pill" href="{{ view.app_url }}">Open in app</a>
     </nav>
     {% if not has_ticket %}
     {{ render_court(view.style) }}
     <div id="summary" data-region>
       <p><bdi>{{ session.organiser_name }}</bdi> {{ "invited" if session.status == "cancelled" else "invites" }} you to</p>
       <h1><bdi>{{ session.sport }}</bdi></h1>
-      <p class="spot">{{ render_icon("map-marker") }}<bdi>{{ session.spot_name }}</bdi></p>
+      <p class="spot">{{ render_icon("map-marker") }}<span><bdi>{{ session.spot_name }}</bdi>{% if session.note %} · <bdi>{{ session.note }}</bdi>{% endif %}</span></p>
     </div>
     {% endif %}
   </header>
   <main>
-    {% if error_code and session.status != "voting" %}
-    <p class="notice" role="alert">Voting has closed, so that tap wasn't counted.</p>
-    {% endif %}
+    <div id="page-error" role="alert" data-region="submission">
+      {%- if error_code in page_errors %}<p class="notice">{{ page_errors[error_code] }}</p>{% endif -%}
+    </div>
+    <p id="network-error" class="notice" role="alert" hidden>We couldn't save your answer. Check your connection and try again.</p>
+    <div id="next-session" data-region>
+      {%- if view.next_share_code %}<a class="button primary" href="/s/{{ view.next_share_code }}">{{ render_icon("calendar-refresh") }}Vote on the next game</a>{% endif -%}
+    </div>
     {% if session.status == "cancelled" %}
       {% call render_empty_state("calendar-remove", "This session was cancelled") %}
       Ask <bdi>{{ session.organiser_name }}</bdi> about the next one.
@@ -50,6 +56,14 @@
       New ones will show up here when <bdi>{{ session.organiser_name }}</bdi> offers them.
       {% endcall %}
     {% endif %}
+    <div id="other-guests" data-region>
+      {%- for guest in view.own_guests if guest.id != session.viewer_participant_id %}
+      <a class="link" href="/s/{{ view.share_code }}?participantId={{ guest.id }}"><span>Answer as <bdi>{{ guest.guest_name }}</bdi></span></a>
+      {% endfor -%}
+    </div>
+    <div id="guest-tools" data-region="submission">
+      {%- if view.guest %}{% include "guest_tools.html" %}{% endif -%}
+    </div>
     {% include "install_invitation.html" %}
   </main>
 </div>

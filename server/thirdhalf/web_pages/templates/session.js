@@ -6,11 +6,12 @@ const BAR_ANIMATION_MS = 300;
 const regionSources = new Map();
 // Incremented by each submission, so that a response to an earlier request is discarded.
 let submissionCount = 0;
+const latestSubmissions = new WeakMap();
 let submissionQueue = Promise.resolve();
 
 const getPage = () => document.getElementById('page');
 const getForm = (root = document) => root.querySelector('#vote-form');
-const getSlotInputs = root => [...root.querySelectorAll('[name=slotIds]')];
+const getAnswerInputs = root => [...root.querySelectorAll('[name=slotIds], [name=isDeclined]')];
 
 function recordRegions(page) {
   for (const region of page.querySelectorAll('[data-region]')) {
@@ -41,7 +42,9 @@ function replaceRegion(nextRegion) {
   const region = document.getElementById(nextRegion.id);
   const previousWidth = region.querySelector('.bar-fill')?.style.width;
   regionSources.set(nextRegion.id, nextRegion.innerHTML);
+  const focusedId = document.activeElement.id;
   region.replaceChildren(...nextRegion.childNodes);
+  document.getElementById(focusedId)?.focus({ preventScroll: true });
   if (!matchMedia('(prefers-reduced-motion)').matches) {
     region
       .querySelector('.bar-fill')
@@ -59,22 +62,24 @@ function replacePage(nextPage) {
 }
 
 function copyFormState(nextForm) {
-  const nextInputs = getSlotInputs(nextForm);
+  const nextInputs = getAnswerInputs(nextForm);
   getForm().dataset.state = nextForm.dataset.state;
-  getSlotInputs(getForm()).forEach((input, index) => {
+  getAnswerInputs(getForm()).forEach((input, index) => {
     input.checked = nextInputs[index].checked;
   });
 }
 
-function updatePage(nextPage, { isSubmission }) {
+function updatePage(nextPage, submittedForm) {
   if (nextPage.dataset.layout !== getPage().dataset.layout) {
     replacePage(nextPage);
   } else {
+    getPage().dataset.url = nextPage.dataset.url;
     // A refresh keeps an unsaved selection and the feedback on it.
     nextPage
-      .querySelectorAll(isSubmission ? '[data-region]' : '[data-region=""]')
+      .querySelectorAll(submittedForm ? '[data-region]' : '[data-region=""]')
       .forEach(replaceRegion);
-    if (isSubmission || getForm()?.dataset.state === 'saved') {
+    document.getElementById('app-link').href = nextPage.querySelector('#app-link').href;
+    if (submittedForm === getForm() || ['new', 'saved'].includes(getForm()?.dataset.state)) {
       copyFormState(getForm(nextPage));
     }
   }
@@ -96,52 +101,58 @@ async function fetchPage(url, options) {
   }
 }
 
-function submitVotes(submitter) {
-  const form = getForm();
+function submitForm(form, submitter) {
   const body = new URLSearchParams(new FormData(form));
   if (submitter?.name) {
     body.set(submitter.name, submitter.value);
   }
   const submissionIndex = ++submissionCount;
+  latestSubmissions.set(form, submissionIndex);
   form.dataset.state = 'saving';
   // Submissions run in order, so the last tap is the one that the server keeps.
   submissionQueue = submissionQueue.then(async () => {
     const nextPage = await fetchPage(form.action, { method: 'POST', body, keepalive: true });
-    if (submissionIndex !== submissionCount) {
+    if (submissionIndex !== latestSubmissions.get(form)) {
       return;
     }
+    document.getElementById('network-error').hidden = Boolean(nextPage);
     if (nextPage) {
-      updatePage(nextPage, { isSubmission: true });
+      updatePage(nextPage, form);
     } else {
-      form.dataset.state = 'failed';
+      form.dataset.state = 'unsaved';
     }
   });
 }
 
 async function refreshPage() {
+  const countBeforeRefresh = submissionCount;
+  await submissionQueue;
   const { url } = getPage().dataset;
-  if (document.hidden || !url || getForm()?.dataset.state === 'saving') {
+  if (document.hidden || !url) {
     return;
   }
-  const countBeforeRefresh = submissionCount;
   const nextPage = await fetchPage(url);
   if (nextPage && countBeforeRefresh === submissionCount) {
-    updatePage(nextPage, { isSubmission: false });
+    updatePage(nextPage);
   }
 }
 
 document.addEventListener('change', ({ target }) => {
-  if (target.name !== 'slotIds') {
+  const inputs = getAnswerInputs(document);
+  if (!inputs.includes(target)) {
     return;
   }
-  if (!document.getElementById('multiple-switch')?.checked) {
-    // A tap on a checked slot withdraws a saved vote, but confirms an unsaved one.
+  const { isDeclined } = target.form.elements;
+  if (target !== isDeclined && document.getElementById('multiple-switch')?.checked) {
+    isDeclined.checked = false;
+  } else {
+    // A tap on a checked answer withdraws a saved one, but confirms an unsaved one.
     const isChosen = target.checked || target.form.dataset.state !== 'saved';
-    getSlotInputs(target.form).forEach(input => {
+    inputs.forEach(input => {
       input.checked = input === target && isChosen;
     });
   }
-  submitVotes();
+  submitForm(target.form);
 });
 
 document.addEventListener('input', ({ target }) => {
@@ -152,9 +163,9 @@ document.addEventListener('input', ({ target }) => {
 
 document.addEventListener('submit', event => {
   event.preventDefault();
-  document.activeElement.blur();
+  document.querySelector('input:focus')?.blur();
   if (event.target.dataset.state !== 'new') {
-    submitVotes(event.submitter);
+    submitForm(event.target, event.submitter);
   }
 });
 

@@ -82,3 +82,6 @@
   margin: 14px 0 6px;
   font-size: 1.75rem;
 }
+.second-act a {
+  color: inherit;
+}

@@ -1,11 +1,15 @@
 {% from "macros.html" import render_avatars, render_court, render_icon, render_names, render_time %}
 {% set slot = view.locked_slot %}
 {% set has_second_act = view.restaurant or session.is_restaurant_pending %}
-<div id="ticket" class="ticket-section" data-region>
-  <div>
+<div id="ticket-heading" data-region>
     <h1>{{ "This game has been played" if session.status == "done" else "Your ticket is ready" if session.status == "finalised" else "The time is locked" }}</h1>
     <p class="secondary">Organised by <bdi>{{ session.organiser_name }}</bdi>. Voting on times has closed.</p>
-  </div>
+</div>
+{% if view.is_open and slot in view.future_slots %}
+{# A new guest types a name here, which a refresh must not replace. #}
+<div id="attendance" data-region="{{ '' if view.guest else 'submission' }}">{% include "attendance.html" %}</div>
+{% endif %}
+<div id="ticket" class="ticket-section" data-region>
   <article class="ticket">
     <section class="act first-act">
       {{ render_court(view.style) }}
@@ -14,7 +18,7 @@
       <dl>
         <div><dt class="caption">Date</dt><dd>{{ slot.local_start|format_day }}</dd></div>
         <div><dt class="caption">Time</dt><dd>{{ render_time(slot.local_start) }} – {{ render_time(slot.local_end) }}</dd></div>
-        <div class="wide"><dt class="caption">Spot</dt><dd><bdi>{{ session.spot_name }}</bdi></dd></div>
+        <div class="wide"><dt class="caption">Spot</dt><dd><bdi>{{ session.spot_name }}</bdi>{% if session.note %} · <bdi>{{ session.note }}</bdi>{% endif %}</dd></div>
       </dl>
       <p class="players small">
         {{ render_avatars(view.players) }}
@@ -33,7 +37,7 @@
       </p>
       {% else %}
       <h2>Still voting</h2>
-      <p>The restaurant shows up here once it's picked.</p>
+      <p>{% if view.guest and session.status == "restaurant_voting" %}<a href="#restaurants">Pick your favourite below.</a>{% else %}The restaurant shows up here once it's picked.{% endif %}</p>
       {% endif %}
     </section>
     {% endif %}
@@ -46,3 +50,6 @@
   <p class="secondary credit">Places © OpenStreetMap contributors</p>
   {% endif %}
 </div>
+{% if view.guest and session.status == "restaurant_voting" %}
+<div id="restaurants" data-region>{% include "restaurant_vote.html" %}</div>
+{% endif %}

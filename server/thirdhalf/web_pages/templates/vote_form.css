@@ -37,14 +37,12 @@
 }
 /* The data-state of the form selects which of these are visible. */
 .chip,
-.save-button,
-.network-error {
+.save-button {
   display: none;
 }
 [data-state='saved'] .saved-chip,
 [data-state='saving'] .saving-chip,
-[data-state='unsaved'] :is(.unsaved-chip, .save-button),
-[data-state='failed'] :is(.unsaved-chip, .save-button, .network-error) {
+[data-state='unsaved'] :is(.unsaved-chip, .save-button) {
   display: flex;
 }
 .choices {
@@ -77,7 +75,8 @@
 .choice:active .choice-card {
   transform: scale(0.985);
 }
-:checked + .choice-card {
+:checked + .choice-card,
+[aria-pressed='true'] {
   --ring: var(--selected);
   border-color: var(--primary);
 }
@@ -135,7 +134,9 @@
   color: transparent;
   font-size: 14px;
 }
-:checked + .choice-card .check {
+:checked + .check,
+:checked + .choice-card .check,
+[aria-pressed='true'] .check {
   border-color: var(--primary);
   background: var(--primary);
   color: var(--on-primary);
@@ -174,4 +175,13 @@
 .switch:checked::before {
   background: var(--on-primary);
   transform: translateX(20px);
+}
+button.choice-card {
+  color: inherit;
+  font: inherit;
+  text-align: start;
+  cursor: pointer;
+}
+.switch-row .check {
+  margin-right: 12px;
 }

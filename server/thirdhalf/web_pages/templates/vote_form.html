@@ -1,19 +1,17 @@
 {% from "macros.html" import render_avatars, render_icon, render_names, render_time %}
-{% set checked_ids = rejected_form.slot_ids if rejected_form else view.voted_slot_ids %}
-{% set name_errors = {
-  "name_required": "Add your name, so the group knows who voted.",
-  "name_too_long": "Use 30 characters or fewer.",
-  "name_taken": "Someone here already has that name. Add an initial, or if it was you, ask the organiser for your personal link.",
-} %}
+{% from "error_messages.html" import name_errors %}
+{% set rejected_vote = rejected_form if rejected_form and rejected_form.slot_ids is defined else none %}
+{% set checked_ids = rejected_vote.slot_ids if rejected_vote else view.voted_slot_ids %}
+{% set is_declined = rejected_vote.is_declined if rejected_vote else view.guest and view.guest.attendance == "declined" %}
 <form id="vote-form" method="post" action="/s/{{ view.share_code }}/slot-votes"
-  data-state="{{ 'unsaved' if error_code else 'saved' if session.viewer_participant_id else 'new' }}">
+  data-state="{{ 'unsaved' if rejected_vote else 'saved' if checked_ids or is_declined else 'new' }}">
   <label class="caption secondary" for="display-name">Your name</label>
   <div class="name-row">
     <input id="display-name" class="text-field" name="displayName" dir="auto" maxlength="30"
       autocomplete="given-name" enterkeyhint="done" placeholder="What do friends call you?" aria-describedby="feedback"
-      value="{{ rejected_form.display_name if rejected_form else view.guest_name }}">
+      value="{{ rejected_vote.display_name if rejected_vote else view.guest_name }}">
     <button class="button primary save-button">Save</button>
-    <noscript><style>#vote-form .save-button { display: flex } #vote-form .switch-row { display: none }</style></noscript>
+    <noscript><style>#vote-form .save-button { display: flex } #multiple-row { display: none }</style></noscript>
   </div>
   <div id="feedback" role="alert" data-region="submission">
     {% if error_code == "name_change_unclear" %}
@@ -26,20 +24,12 @@
     </div>
     {% elif error_code in name_errors %}
     <p class="field-error">{{ name_errors[error_code] }}</p>
-    {% elif error_code == "slot_required" %}
-    <p class="field-error">Now tap a time that works for you.</p>
-    {% elif error_code %}
-    <p class="field-error">The times have changed. Pick yours again.</p>
     {% endif %}
   </div>
-  <p class="field-error network-error" role="alert">We couldn't save your vote. Check your connection and tap Save.</p>
   <div id="guests" data-region>
     {% if session.viewer_participant_id %}
     <input type="hidden" name="participantId" value="{{ session.viewer_participant_id }}">
     {% endif %}
-    {% for guest in view.own_guests if guest.id != session.viewer_participant_id %}
-    <a class="link" href="/s/{{ view.share_code }}?participantId={{ guest.id }}"><span>Answer as <bdi>{{ guest.guest_name }}</bdi></span></a>
-    {% endfor %}
   </div>
 
   <div class="section-header">
@@ -67,9 +57,12 @@
             <span>{{ render_time(slot.local_start) }} – {{ render_time(slot.local_end) }}</span>
             {{ render_avatars(voters) }}
           </span>
-          <span class="bar"><span class="bar-fill" style="width: {{ 100 * voters|length // session.participants|length }}%"></span></span>
+          <span class="bar"><span class="bar-fill" style="width: {{ [100, 100 * voters|length // (session.max_players or session.participants|length)]|min }}%"></span></span>
           <span class="secondary small voter-names">
-            {{ "No votes yet" if not voters else "1 vote" if voters|length == 1 else voters|length ~ " votes" }}
+            {% if not voters %}No votes yet
+            {% elif not session.max_players %}{{ voters|length }} {{ "vote" if voters|length == 1 else "votes" }}
+            {% elif voters|length < session.max_players %}{{ voters|length }} of {{ session.max_players }}
+            {% else %}<b class="positive">{{ voters|length }} of {{ session.max_players }} · enough to play</b>{% endif %}
             {% if voters and session.viewer_participant_id %} · {{ render_names(voters) }}{% endif %}
           </span>
         </span>
@@ -77,12 +70,20 @@
       </span>
     </label>
     {% endfor %}
+    <p id="deadline" class="secondary small" data-region>
+      {%- if session.local_vote_deadline %}Vote by {{ session.local_vote_deadline|format_day }}, {{ render_time(session.local_vote_deadline) }}.{% endif -%}
+    </p>
     {% include "zone_note.html" %}
   </div>
   {% if view.future_slots|length > 1 %}
-  <label class="switch-row">
+  <label id="multiple-row" class="switch-row">
     I can make more than one
     <input id="multiple-switch" class="switch" type="checkbox" role="switch"{{ " checked" if checked_ids|length > 1 else "" }}>
   </label>
   {% endif %}
+  <label class="switch-row choice">
+    I can't make any of these
+    <input class="visually-hidden" type="checkbox" name="isDeclined" value="true"{{ " checked" if is_declined else "" }}>
+    <span class="check">{{ render_icon("check") }}</span>
+  </label>
 </form>

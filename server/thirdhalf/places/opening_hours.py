@@ -1,0 +1,31 @@
+from dataclasses import dataclass
+from datetime import datetime, timedelta
+from zoneinfo import ZoneInfo
+
+from opening_hours import OpeningHours, State, validate
+
+from thirdhalf.places.models import Place
+
+LOOKAHEAD = timedelta(hours=24)
+
+
+@dataclass(frozen=True)
+class OpeningStatus:
+    # None if the hours are missing, invalid or only a comment.
+    is_open: bool | None
+    # The wall time at which an open place closes. None if that is a day or more away.
+    local_closing_time: datetime | None = None
+
+
+def evaluate_opening_hours(place: Place, *, instant: datetime, time_zone: str) -> OpeningStatus:
+    if not place.opening_hours or not validate(place.opening_hours):
+        return OpeningStatus(is_open=None)
+    zone = ZoneInfo(time_zone)
+    hours = OpeningHours(place.opening_hours, timezone=zone, coords=(place.lat, place.lon))
+    start = instant.astimezone(zone)
+    _, end, state, comment = next(iter(hours.intervals(start, start + LOOKAHEAD)))
+    if state != State.OPEN:
+        return OpeningStatus(is_open=False if state == State.CLOSED else None)
+    if end is None or end >= start + LOOKAHEAD:
+        return OpeningStatus(is_open=None if comment else True)
+    return OpeningStatus(is_open=True, local_closing_time=end.replace(tzinfo=None))

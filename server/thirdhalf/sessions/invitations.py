@@ -1,0 +1,76 @@
+"""Members and roles that the organiser assigns."""
+
+from uuid import UUID
+
+from sqlalchemy import delete, select
+from sqlalchemy.orm import Session
+
+from thirdhalf.core.errors import ConflictError, InvalidInputError
+from thirdhalf.core.text import isolate_direction
+from thirdhalf.notifications.models import NotificationKind
+from thirdhalf.sessions.access import get_participant, require_status
+from thirdhalf.sessions.announcements import notify_organiser, notify_participants
+from thirdhalf.sessions.events import list_member_ids, publish_vote_change
+from thirdhalf.sessions.models import OPEN_STATUSES, Participant, RemovedMember, SportSession
+from thirdhalf.sessions.participants import add_participant
+from thirdhalf.sessions.titles import format_session_title
+from thirdhalf.users.blocks import select_hidden_user_ids
+from thirdhalf.users.models import Contact, User
+
+
+def announce_invitation(db: Session, *, session: SportSession, invitees: list[Participant]) -> None:
+    organiser_name = db.get_one(User, session.organiser_id).display_name or ""
+    notify_participants(
+        db,
+        session=session,
+        recipients=invitees,
+        actor_id=session.organiser_id,
+        kind=NotificationKind.INVITED,
+        title=f"{isolate_direction(organiser_name)} invited you",
+        body=format_session_title(sport=session.sport, spot_name=session.spot_name),
+    )
+
+
+def invite_contacts(db: Session, *, session: SportSession, user_ids: list[UUID]) -> None:
+    """Add the organiser's contacts as members. An invitation lifts an earlier removal."""
+    contact_ids = db.scalars(
+        select(Contact.contact_id).where(
+            Contact.owner_id == session.organiser_id,
+            Contact.contact_id.not_in(select_hidden_user_ids(session.organiser_id)),
+        )
+    )
+    if unknown_ids := set(user_ids).difference(contact_ids):
+        message = f"user {min(unknown_ids)} is not a contact of the organiser"
+        raise InvalidInputError("contact_not_found", message, field="userIds")
+
+    member_ids = list_member_ids(db, session_id=session.id)
+    invitees = [
+        Participant(session_id=session.id, user_id=user_id)
+        for user_id in dict.fromkeys(user_ids)
+        if user_id not in member_ids
+    ]
+    for invitee in invitees:
+        add_participant(db, session=session, participant=invitee)
+    db.execute(
+        delete(RemovedMember).where(
+            RemovedMember.session_id == session.id, RemovedMember.user_id.in_(user_ids)
+        )
+    )
+    announce_invitation(db, session=session, invitees=invitees)
+    publish_vote_change(db, session=session)
+
+
+def transfer_session(db: Session, *, session: SportSession, participant_id: UUID) -> None:
+    require_status(session, *OPEN_STATUSES)
+    participant = get_participant(db, session_id=session.id, participant_id=participant_id)
+    if participant.user_id is None:
+        raise ConflictError("member_required", f"participant {participant_id} is a guest")
+    session.organiser_id = participant.user_id
+    notify_organiser(
+        db,
+        session=session,
+        kind=NotificationKind.INVITED,
+        title="You're the organiser now",
+        body=format_session_title(sport=session.sport, spot_name=session.spot_name),
+    )
+    publish_vote_change(db, session=session)

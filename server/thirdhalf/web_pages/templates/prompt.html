@@ -1,0 +1,8 @@
+{% extends "base.html" %}
+{% from "macros.html" import render_brand %}
+{% block body %}
+<div id="page" data-layout="prompt">
+  <header class="plain-header"><h1>{{ render_brand() }}</h1></header>
+  <main>{% block prompt %}{% endblock %}</main>
+</div>
+{% endblock %}
