@@ -3,15 +3,18 @@ from datetime import UTC, datetime
 
 import pytest
 import time_machine
+from fastapi import FastAPI
 from fastapi.testclient import TestClient
 from hypothesis import settings as hypothesis_settings
 from sqlalchemy import text
 
+from dev import identity_provider
 from dev.databases import prepare_database
 from dev.services import create_dev_services
 from dev.settings import load_dev_settings
 from tests.support.clients import Guest, create_user
 from tests.support.fakes import RecordingMailSender, RecordingPushSender
+from tests.support.servers import serve_app
 from thirdhalf.core.celery_app import celery_app
 from thirdhalf.core.database import open_transaction
 from thirdhalf.core.models import Model
@@ -34,9 +37,17 @@ def settings():
 
 
 @pytest.fixture(scope="session")
-def services(settings):
+def provider_origin():
+    provider_app = FastAPI()
+    provider_app.include_router(identity_provider.router)
+    with serve_app(provider_app) as origin:
+        yield origin
+
+
+@pytest.fixture(scope="session")
+def services(settings, provider_origin):
     return replace(
-        create_dev_services(settings),
+        create_dev_services(settings, provider_origin=provider_origin),
         push_sender=RecordingPushSender(),
         mail_sender=RecordingMailSender(),
     )

@@ -1,20 +1,13 @@
-import socket
-import threading
-
 import pytest
 import socketio
-import uvicorn
+
+from tests.support.servers import serve_app
 
 
 @pytest.fixture(scope="session")
 def server_url(app):
-    server = uvicorn.Server(uvicorn.Config(app, log_level="warning", timeout_graceful_shutdown=1))
-    with socket.create_server(("127.0.0.1", 0)) as listener:
-        thread = threading.Thread(target=server.run, args=([listener],), daemon=True)
-        thread.start()
-        yield f"http://127.0.0.1:{listener.getsockname()[1]}"
-        server.should_exit = True
-        thread.join(timeout=5)
+    with serve_app(app) as url:
+        yield url
 
 
 @pytest.fixture

@@ -28,6 +28,8 @@ class Identity(Model):
     subject: Mapped[str] = mapped_column(primary_key=True)
     user_id: Mapped[UserId] = mapped_column(index=True)
     password_hash: Mapped[str | None]
+    # Prefills profile setup. Apple sends the name with the first sign-in only.
+    suggested_name: Mapped[str | None]
     # Apple's refresh token, stored only so that it can be revoked.
     refresh_token: Mapped[str | None]
 

@@ -1,9 +1,11 @@
 """Email and password identities."""
 
+from uuid import UUID
+
 from passlib.context import CryptContext
-from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
+from thirdhalf.auth.accounts import find_user_by_email
 from thirdhalf.auth.models import Identity, IdentityProvider
 from thirdhalf.core.errors import ConflictError, UnauthorizedError
 from thirdhalf.users.models import User
@@ -14,29 +16,30 @@ password_context = CryptContext(
 )
 
 
+def set_password(db: Session, *, user_id: UUID, email: str, password: str) -> None:
+    db.merge(
+        Identity(
+            provider=IdentityProvider.EMAIL,
+            subject=email,
+            user_id=user_id,
+            password_hash=password_context.hash(password),
+        )
+    )
+
+
 def create_password_user(db: Session, *, email: str, password: str) -> User:
-    password_hash = password_context.hash(password)
+    if find_user_by_email(db, email=email) is not None:
+        raise ConflictError("email_taken", "email belongs to an existing account", field="email")
     user = User(email=email)
     db.add(user)
     db.flush()
-    inserted_subject = db.scalar(
-        insert(Identity)
-        .values(
-            provider=IdentityProvider.EMAIL,
-            subject=email,
-            user_id=user.id,
-            password_hash=password_hash,
-        )
-        .on_conflict_do_nothing()
-        .returning(Identity.subject)
-    )
-    if inserted_subject is None:
-        raise ConflictError("email_taken", "email belongs to an existing account", field="email")
+    set_password(db, user_id=user.id, email=email, password=password)
     return user
 
 
 def authenticate_password(db: Session, *, email: str, password: str) -> User:
-    identity = db.get(Identity, (IdentityProvider.EMAIL, email))
+    # A concurrent reset waits for this shared lock, and then revokes this sign-in too.
+    identity = db.get(Identity, (IdentityProvider.EMAIL, email), with_for_update={"read": True})
     # For a null hash passlib verifies a dummy one, so an unknown email takes equally long.
     is_valid = password_context.verify(password, identity.password_hash if identity else None)
     if identity is None or not is_valid:

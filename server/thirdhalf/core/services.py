@@ -1,5 +1,6 @@
 """Interfaces of the external services. Entry points supply the implementations."""
 
+from collections.abc import Mapping
 from dataclasses import dataclass
 from typing import Protocol
 from uuid import UUID
@@ -14,6 +15,7 @@ class PushMessage(Schema):
     kind: str
     session_id: UUID | None
     conversation_id: UUID | None
+    actor_id: UUID | None
     title: str
     body: str
 
@@ -44,7 +46,28 @@ class MailSender(Protocol):
 
 
 @dataclass(frozen=True)
+class IdentityClaims:
+    subject: str
+    verified_email: str | None
+    given_name: str | None
+
+
+class IdentityVerifier(Protocol):
+    def verify_token(self, id_token: str, *, nonce: str) -> IdentityClaims: ...
+
+
+class AppleTokenClient(Protocol):
+    def exchange_code(self, authorization_code: str) -> str:
+        """Return the refresh token."""
+
+    def revoke_token(self, refresh_token: str) -> None: ...
+
+
+@dataclass(frozen=True)
 class Services:
     push_sender: PushSender
     mail_sender: MailSender
     file_storage: ObjectStore
+    # By provider name.
+    identity_verifiers: Mapping[str, IdentityVerifier]
+    apple_token_client: AppleTokenClient

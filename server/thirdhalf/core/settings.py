@@ -1,5 +1,6 @@
 from typing import Annotated
 
+from cryptography.hazmat.primitives.serialization import load_pem_private_key
 from pydantic import (
     AfterValidator,
     AnyUrl,
@@ -21,6 +22,11 @@ def normalise_base_url(url: str) -> str:
     return str(HttpUrl(url)).rstrip("/")
 
 
+def validate_private_key(pem: SecretStr) -> SecretStr:
+    load_pem_private_key(pem.get_secret_value().encode(), password=None)
+    return pem
+
+
 class Settings(BaseSettings):
     """Process configuration. Each field is read from the upper-case environment variable."""
 
@@ -39,7 +45,12 @@ class Settings(BaseSettings):
     ]
     # The sender of every email, and the contact address on the support page.
     support_email: EmailStr
+    # The OAuth client ids of the iOS and Android apps: the accepted audiences of Google's tokens.
+    google_client_ids: list[str] = []
     apple_team_id: str | None = None
+    # The id and the PEM text of a "Sign in with Apple" key, which token revocation needs.
+    apple_key_id: str | None = None
+    apple_private_key: Annotated[SecretStr, AfterValidator(validate_private_key)] | None = None
     # SHA-256 fingerprints of the certificates that sign the Android app.
     android_certificate_fingerprints: list[str] = []
     app_store_url: HttpUrl | None = None

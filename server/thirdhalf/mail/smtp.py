@@ -1,9 +1,12 @@
 import asyncio
+from email.message import Message
 from io import BytesIO
+from typing import cast
 from urllib.parse import unquote
 
 from fastapi import UploadFile
 from fastapi_mail import ConnectionConfig, FastMail, MessageSchema, MessageType
+from fastapi_mail.connection import Connection
 from fastapi_mail.schemas import MultipartSubtypeEnum
 from pydantic import NameEmail, SecretStr
 from starlette.datastructures import Headers
@@ -41,15 +44,15 @@ class SmtpMailSender:
             )
         )
 
-    def send_message(self, message: MailMessage) -> None:
+    async def build_mime_message(self, message: MailMessage) -> Message:
         headers = {
             "List-Unsubscribe": f"<{message.unsubscribe_url}>",
             "List-Unsubscribe-Post": "List-Unsubscribe=One-Click",
         }
         calendar_file = message.calendar_file
-        mime_message = MessageSchema(
+        schema = MessageSchema(
             recipients=[NameEmail("", message.recipient)],
-            subject=message.subject,
+            subject=" ".join(message.subject.split()),
             body=render_text(message),
             alternative_body=render_html(message),
             subtype=MessageType.plain,
@@ -57,4 +60,19 @@ class SmtpMailSender:
             attachments=[build_calendar_attachment(calendar_file)] if calendar_file else [],
             headers=headers if message.unsubscribe_url else None,
         )
-        asyncio.run(self.client.send_message(mime_message))
+        mime_message = cast(Message, await self.client.get_message(schema))
+        # fastapi-mail uses multipart/related, in which mail clients can hide an attachment, and
+        # drops the attachment's charset.
+        mime_message.set_type("multipart/mixed")
+        for part in mime_message.walk():
+            if part.get_content_type() == "text/calendar":
+                part.set_param("charset", "utf-8")
+        return mime_message
+
+    async def deliver_message(self, message: MailMessage) -> None:
+        mime_message = await self.build_mime_message(message)
+        async with Connection(self.client.config) as connection:
+            await connection.session.send_message(mime_message)
+
+    def send_message(self, message: MailMessage) -> None:
+        asyncio.run(self.deliver_message(message))

@@ -1,5 +1,6 @@
 """Push tokens and the delivery of stored notifications."""
 
+from datetime import timedelta
 from uuid import UUID
 
 from sqlalchemy import any_, exists, func, select, update
@@ -7,12 +8,19 @@ from sqlalchemy.orm import Session
 
 from thirdhalf.auth.models import Login
 from thirdhalf.core.clock import get_now
-from thirdhalf.core.events import emit_event, get_user_room
+from thirdhalf.core.events import emit_event, get_user_room, publish_event
 from thirdhalf.core.runtime import get_services
 from thirdhalf.core.services import PushMessage
 from thirdhalf.notifications.models import Notification, NotificationPreference
 
 PUSH_BATCH_SIZE = 100
+REPLAY_WINDOW = timedelta(minutes=10)
+MAX_REPLAY_COUNT = 5
+
+IS_KIND_MUTED = exists().where(
+    NotificationPreference.user_id == Notification.user_id,
+    Notification.kind == any_(NotificationPreference.muted_kinds),
+)
 
 
 class SocketPushSender:
@@ -35,12 +43,8 @@ def push_next_batch(db: Session) -> int:
         .where(Login.user_id == Notification.user_id, Login.push_token.is_not(None))
         .scalar_subquery()
     )
-    is_kind_muted = exists().where(
-        NotificationPreference.user_id == Notification.user_id,
-        Notification.kind == any_(NotificationPreference.muted_kinds),
-    )
     rows = db.execute(
-        select(Notification, token_array, is_kind_muted)
+        select(Notification, token_array, IS_KIND_MUTED)
         .where(Notification.pushed_at.is_(None))
         .order_by(Notification.created_at)
         .limit(PUSH_BATCH_SIZE)
@@ -48,11 +52,27 @@ def push_next_batch(db: Session) -> int:
     ).all()
     for notification, push_tokens, is_muted in rows:
         notification.pushed_at = get_now()
+        message = PushMessage.model_validate(notification, from_attributes=True)
         if is_muted:
+            # The devices still update their badge and their local reminders.
+            rooms = [get_user_room(notification.user_id)]
+            publish_event(db, name="notification:silent", payload=message, rooms=rooms)
             continue
         get_services().push_sender.send_message(
             user_id=notification.user_id,
             push_tokens=[str(token) for token in push_tokens or []],
-            message=PushMessage.model_validate(notification, from_attributes=True),
+            message=message,
         )
     return len(rows)
+
+
+def list_recent_push_messages(db: Session, *, user_id: UUID) -> list[PushMessage]:
+    """Return the unread alerts that a reconnecting device may have missed, oldest first."""
+    rows = db.execute(
+        select(*(getattr(Notification, name) for name in PushMessage.model_fields))
+        .where(Notification.user_id == user_id, ~Notification.is_read, ~IS_KIND_MUTED)
+        .where(Notification.created_at > get_now() - REPLAY_WINDOW)
+        .order_by(Notification.created_at.desc())
+        .limit(MAX_REPLAY_COUNT)
+    ).all()
+    return [PushMessage.model_validate(row, from_attributes=True) for row in reversed(rows)]

@@ -12,11 +12,14 @@ from thirdhalf.notifications.schemas import (
     NotificationPage,
     NotificationSettings,
     NotificationSettingsRequest,
+    PushMessageList,
     PushTokenRequest,
     UnreadNotificationCount,
 )
+from thirdhalf.sessions.reminders import router as reminders_router
 
 router = APIRouter(tags=["notifications"])
+router.include_router(reminders_router)
 
 
 @router.get("/notifications")
@@ -31,6 +34,12 @@ def list_notifications(
 def count_unread_notifications(user: SignedInUser) -> UnreadNotificationCount:
     with open_transaction() as db:
         return UnreadNotificationCount(count=inbox.count_unread_notifications(db, user_id=user.id))
+
+
+@router.get("/notifications/recent-alerts")
+def list_recent_alerts(user: SignedInUser) -> PushMessageList:
+    with open_transaction() as db:
+        return PushMessageList(items=push.list_recent_push_messages(db, user_id=user.id))
 
 
 @router.post("/notifications/read", status_code=204)

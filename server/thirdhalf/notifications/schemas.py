@@ -5,6 +5,7 @@ from pydantic import Field
 
 from thirdhalf.core.pagination import Page
 from thirdhalf.core.schemas import Schema
+from thirdhalf.core.services import PushMessage
 from thirdhalf.notifications.models import NotificationKind
 
 
@@ -25,6 +26,10 @@ class NotificationPage(Page[NotificationDetail]):
 
 class UnreadNotificationCount(Schema):
     count: int
+
+
+class PushMessageList(Schema):
+    items: list[PushMessage]
 
 
 class PushTokenRequest(Schema):

@@ -1,0 +1,117 @@
+"""The reminder before a session: stored by a periodic task, and scheduled locally by the app.
+
+Both copies have the same id, so a device that scheduled one does not alert for the other.
+"""
+
+from datetime import datetime, timedelta
+from uuid import UUID
+
+from fastapi import APIRouter
+from pydantic import Field
+from sqlalchemy import ARRAY, Uuid, any_, literal, select
+from sqlalchemy.orm import Session
+
+from thirdhalf.auth.dependencies import SignedInUser
+from thirdhalf.core.celery_app import register_periodic_task
+from thirdhalf.core.clock import get_now
+from thirdhalf.core.database import open_transaction
+from thirdhalf.core.pagination import AnyRow, AnySelect
+from thirdhalf.core.schemas import Schema
+from thirdhalf.core.text import isolate_direction
+from thirdhalf.notifications.creation import create_notifications, derive_notification_id
+from thirdhalf.notifications.models import Notification, NotificationKind
+from thirdhalf.notifications.preferences import get_notification_settings
+from thirdhalf.places.time_zones import convert_to_wall_time
+from thirdhalf.sessions.models import (
+    SCHEDULED_STATUSES,
+    Attendance,
+    Participant,
+    Slot,
+    SportSession,
+)
+from thirdhalf.sessions.slot_times import format_day_and_time
+
+REMINDER_LEAD_TIME = timedelta(hours=2)
+# Android's notifee keeps 50 scheduled notifications per app, and iOS 64.
+MAX_LOCAL_REMINDER_COUNT = 50
+
+router = APIRouter()
+
+
+class Reminder(Schema):
+    id: UUID = Field(description="Also the id of the stored notification.")
+    session_id: UUID
+    title: str
+    body: str
+    fire_at: datetime = Field(description="In the past during the last 2 hours before the start.")
+
+
+class ReminderList(Schema):
+    items: list[Reminder]
+
+
+def select_recipients() -> AnySelect:
+    """Select one row per member who may play and locked session that has not started."""
+    return (
+        select(Participant.user_id, Participant.session_id, Slot.start)
+        .add_columns(SportSession.sport, SportSession.spot_name, SportSession.time_zone)
+        .join_from(Participant, SportSession, SportSession.id == Participant.session_id)
+        .join(Slot, Slot.id == SportSession.locked_slot_id)
+        .where(SportSession.status.in_(SCHEDULED_STATUSES), Slot.start > get_now())
+        .where(Participant.user_id.is_not(None))
+        .where(Participant.attendance.not_in([Attendance.DECLINED, Attendance.WAITLISTED]))
+        .order_by(Slot.start, Participant.id)
+    )
+
+
+def build_event_key(row: AnyRow) -> str:
+    return f"reminder:{row.session_id}:{row.start.timestamp():.0f}"
+
+
+def build_reminder(row: AnyRow) -> Reminder:
+    local_start = convert_to_wall_time(row.start, row.time_zone)
+    return Reminder(
+        id=derive_notification_id(user_id=row.user_id, event_key=build_event_key(row)),
+        session_id=row.session_id,
+        title=f"{isolate_direction(row.sport)} starts soon",
+        body=f"{format_day_and_time(local_start)} at {isolate_direction(row.spot_name)}",
+        fire_at=row.start - REMINDER_LEAD_TIME,
+    )
+
+
+def find_stored_ids(db: Session, *, reminders: list[Reminder]) -> set[UUID]:
+    id_array = literal([reminder.id for reminder in reminders], ARRAY(Uuid))
+    return set(db.scalars(select(Notification.id).where(Notification.id == any_(id_array))))
+
+
+@register_periodic_task(interval_seconds=30)
+def store_due_reminders() -> None:
+    is_due = Slot.start <= get_now() + REMINDER_LEAD_TIME
+    with open_transaction() as db:
+        rows = db.execute(select_recipients().where(is_due)).all()
+        reminders = [build_reminder(row) for row in rows]
+        # This only saves writes. The primary key drops the duplicates of a concurrent worker.
+        stored_ids = find_stored_ids(db, reminders=reminders)
+    for row, reminder in zip(rows, reminders, strict=True):
+        if reminder.id in stored_ids:
+            continue
+        with open_transaction() as db:
+            create_notifications(
+                db,
+                user_ids=[row.user_id],
+                kind=NotificationKind.REMINDER,
+                session_id=row.session_id,
+                title=reminder.title,
+                body=reminder.body,
+                event_key=build_event_key(row),
+            )
+
+
+@router.get("/me/reminders")
+def list_reminders(user: SignedInUser) -> ReminderList:
+    statement = select_recipients().where(Participant.user_id == user.id)
+    with open_transaction() as db:
+        if NotificationKind.REMINDER in get_notification_settings(db, user_id=user.id).muted_kinds:
+            return ReminderList(items=[])
+        rows = db.execute(statement.limit(MAX_LOCAL_REMINDER_COUNT))
+        return ReminderList(items=[build_reminder(row) for row in rows])
