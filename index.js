@@ -3,14 +3,15 @@ import { AppRegistry } from 'react-native';
 import App from './App';
 import { name as appName } from './app.json';
 import { deviceServices } from './src/services/device';
+import { readApiBaseUrl } from './src/services/device/buildConfiguration';
+import { registerNotificationHandlers } from './src/services/device/notificationTaps';
 
-const apiBaseUrl = process.env.API_BASE_URL;
-if (!apiBaseUrl) {
-  throw new Error('API_BASE_URL was not set when the bundle was built');
-}
+const apiBaseUrl = readApiBaseUrl();
 
 function PhoneApp() {
   return <App apiBaseUrl={apiBaseUrl} services={deviceServices} />;
 }
 
+// Android can deliver a notification event to a process that has no mounted component.
+registerNotificationHandlers();
 AppRegistry.registerComponent(appName, () => PhoneApp);

@@ -1,9 +1,12 @@
 const PACKAGES_TO_TRANSFORM = [
   '@?react-native[^/]*',
+  '@invertase',
+  '@notifee',
   '@react-navigation',
   '@reduxjs',
   '@shopify',
   'immer',
+  'plist',
   'react-redux',
   'standard-navigation',
 ];

@@ -55,6 +55,8 @@ function AndroidPicker({ isVisible, initialValue, onConfirm, onCancel }) {
         timeZoneName: PICKER_TIME_ZONE,
         onValueChange: (event, date) => onPick(date),
         onDismiss: onCancel,
+        // Otherwise `isVisible` would stay true and the dialogs could not open again.
+        onError: onCancel,
       });
     openDialog('date', convertWallTimeToUtcDate(initialValue), date =>
       openDialog('time', date, dateTime => onConfirm(convertUtcDateToWallTime(dateTime))),

@@ -2,4 +2,5 @@ import HapticFeedback from 'react-native-haptic-feedback';
 
 export const haptics = {
   playTick: () => HapticFeedback.trigger('impactLight'),
+  playLongPress: () => HapticFeedback.trigger('impactMedium'),
 };

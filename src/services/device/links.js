@@ -9,10 +9,16 @@ export const links = {
     return () => subscription.remove();
   },
 
-  openDirections: ({ lat, lon }) =>
-    Linking.openURL(
-      Platform.OS === 'ios'
-        ? `https://maps.apple.com/?daddr=${lat},${lon}`
-        : `geo:${lat},${lon}?q=${lat},${lon}`,
-    ),
+  openUrl: url => Linking.openURL(url),
+
+  openDirections({ lat, lon }) {
+    const destination = `${lat},${lon}`;
+    if (Platform.OS === 'ios') {
+      return Linking.openURL(`https://maps.apple.com/?daddr=${destination}`);
+    }
+    // `openURL` rejects if no installed app handles the `geo` scheme.
+    return Linking.openURL(`geo:${destination}?q=${destination}`).catch(() =>
+      Linking.openURL(`https://www.google.com/maps/dir/?api=1&destination=${destination}`),
+    );
+  },
 };

@@ -1,3 +1,3 @@
-import { uses24HourClock } from 'react-native-localize';
+import { getTimeZone, uses24HourClock } from 'react-native-localize';
 
-export const locale = { uses24HourClock };
+export const locale = { getTimeZone, uses24HourClock };
