@@ -1,3 +1,3 @@
 <resources>
-    <string name="app_name">ThirdHalf</string>
+    <string name="app_name">Third Half</string>
 </resources>

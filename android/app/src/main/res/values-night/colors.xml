@@ -1,0 +1,3 @@
+<resources>
+    <color name="accent">#ffcc00</color>
+</resources>
