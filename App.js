@@ -1,5 +1,5 @@
-import { QueryClientProvider } from '@tanstack/react-query';
-import { useState } from 'react';
+import { onlineManager, QueryClientProvider } from '@tanstack/react-query';
+import { useEffect, useState } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
@@ -8,25 +8,56 @@ import { PersistGate } from 'redux-persist/integration/react';
 
 import { configureApiClient } from './src/api/client';
 import { createQueryClient, useRefetchOnForeground } from './src/api/queryClient';
+import { createQueryPersistence } from './src/api/queryPersistence';
+import { ErrorBoundary } from './src/components/ErrorBoundary';
 import { ToastHost } from './src/components/Toast';
 import { endLogin, restoreLogin } from './src/features/auth/login';
+import { messageQueueHandler } from './src/features/chat/messageQueueHandler';
+import { VOTE_QUEUE_HANDLERS } from './src/features/session/voteQueueHandlers';
 import { RootNavigator } from './src/navigation/RootNavigator';
+import { startQueueWorker } from './src/services/queueWorker';
 import { RealtimeProvider } from './src/services/RealtimeContext';
 import { ServicesContext } from './src/services/ServicesContext';
 import { createStore } from './src/store';
 import { ThemeProvider } from './src/theme/ThemeContext';
 
+const QUEUE_HANDLERS = { ...VOTE_QUEUE_HANDLERS, message: messageQueueHandler };
+
 function createAppState({ apiBaseUrl, services }) {
   const queryClient = createQueryClient();
-  const { store, persistor } = createStore({ services, queryClient });
+  const queryPersistence = createQueryPersistence({ queryClient, storage: services.storage });
+  const { store, persistor } = createStore({ services, queryClient, queryPersistence });
   configureApiClient({ baseUrl: apiBaseUrl, onTokenRefused: () => store.dispatch(endLogin()) });
-  return { queryClient, store, persistor };
+  return { services, queryClient, store, persistor };
+}
+
+/** Mounted once the stored state, the token and the query cache are restored. */
+function AppContent({ appState }) {
+  const { services, queryClient } = appState;
+  useEffect(() => startQueueWorker({ ...appState, handlers: QUEUE_HANDLERS }), [appState]);
+  useEffect(() => {
+    services.launchScreen.hide();
+  }, [services]);
+
+  return (
+    <QueryClientProvider client={queryClient}>
+      <ThemeProvider>
+        {/* Cached data can be the cause of the error, and would cause it again. */}
+        <ErrorBoundary onReset={() => queryClient.clear()}>
+          <RealtimeProvider>
+            <RootNavigator />
+          </RealtimeProvider>
+        </ErrorBoundary>
+        <ToastHost />
+      </ThemeProvider>
+    </QueryClientProvider>
+  );
 }
 
 export default function App({ apiBaseUrl, services }) {
-  const [{ queryClient, store, persistor }] = useState(() =>
-    createAppState({ apiBaseUrl, services }),
-  );
+  const [appState] = useState(() => createAppState({ apiBaseUrl, services }));
+  const { store, persistor } = appState;
+  useEffect(() => onlineManager.setEventListener(services.network.addListener), [services]);
   useRefetchOnForeground();
 
   return (
@@ -39,14 +70,7 @@ export default function App({ apiBaseUrl, services }) {
                 persistor={persistor}
                 onBeforeLift={() => store.dispatch(restoreLogin())}
               >
-                <QueryClientProvider client={queryClient}>
-                  <RealtimeProvider>
-                    <ThemeProvider>
-                      <RootNavigator />
-                      <ToastHost />
-                    </ThemeProvider>
-                  </RealtimeProvider>
-                </QueryClientProvider>
+                <AppContent appState={appState} />
               </PersistGate>
             </StoreProvider>
           </ServicesContext>

@@ -10,3 +10,10 @@ export function loadNextPage(query) {
     query.fetchNextPage();
   }
 }
+
+/** Truncates the cached data of an infinite query. Other data is returned unchanged. */
+export function keepFirstPage(data) {
+  return data?.pages
+    ? { pages: data.pages.slice(0, 1), pageParams: data.pageParams.slice(0, 1) }
+    : data;
+}

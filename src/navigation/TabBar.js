@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 import Animated, { useAnimatedStyle, withSpring } from 'react-native-reanimated';
 
+import { CountBadge } from '../components/CountBadge';
 import { Icon } from '../components/Icon';
 import { Text } from '../components/Text';
 import { Touchable } from '../components/Touchable';
@@ -15,7 +16,7 @@ const TAB_ICONS = {
 };
 const SELECTED_ICON_SCALE = 1.18;
 
-function TabButton({ name, isSelected, onPress }) {
+function TabButton({ name, isSelected, unreadCount, onPress }) {
   const styles = useStyles();
   const color = isSelected ? 'text' : 'textSecondary';
   const iconStyle = useAnimatedStyle(() => ({
@@ -25,7 +26,7 @@ function TabButton({ name, isSelected, onPress }) {
   return (
     <Touchable
       role="tab"
-      aria-label={name}
+      aria-label={unreadCount ? `${name}, ${unreadCount} unread` : name}
       aria-selected={isSelected}
       style={styles.tab}
       onPress={onPress}
@@ -41,11 +42,12 @@ function TabButton({ name, isSelected, onPress }) {
       <Text variant="tiny" weight="semiBold" color={color} maxFontSizeMultiplier={1.3}>
         {name}
       </Text>
+      <CountBadge count={unreadCount} style={styles.badge} />
     </Touchable>
   );
 }
 
-export function TabBar({ state, navigation, insets }) {
+export function TabBar({ state, descriptors, navigation, insets }) {
   const styles = useStyles();
 
   function selectTab(route) {
@@ -64,6 +66,7 @@ export function TabBar({ state, navigation, insets }) {
           key={route.key}
           name={route.name}
           isSelected={index === state.index}
+          unreadCount={descriptors[route.key].options.tabBarBadge}
           onPress={() => selectTab(route)}
         />
       ))}
@@ -79,6 +82,7 @@ const useStyles = createStylesHook(colors => ({
     backgroundColor: colors.card,
   },
   tab: { flex: 1, alignItems: 'center', gap: 3, paddingTop: spacing.sm },
+  badge: { position: 'absolute', top: 2, left: '50%', marginLeft: spacing.xs },
   indicator: { width: 18, height: 3, borderRadius: radii.full },
   selectedIndicator: { backgroundColor: colors.primary },
 }));

@@ -1,37 +1,64 @@
-import { useQueryClient } from '@tanstack/react-query';
+import { focusManager, useQueryClient } from '@tanstack/react-query';
 import { createContext, useContext, useEffect, useEffectEvent, useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 
 import { getApiBaseUrl, getApiToken } from '../api/client';
 import { selectUserId } from '../features/auth/authSlice';
 import { endLogin } from '../features/auth/login';
+import { OfflineContext, useHasNetwork } from './connectivity';
 import { createRealtimeConnection } from './realtime';
+
+const POLLING_INTERVAL_MS = 10000;
 
 const RealtimeContext = createContext(null);
 
-/** Keeps the socket connected while a user is signed in. */
+function pollActiveQueries(queryClient) {
+  if (focusManager.isFocused()) {
+    queryClient.refetchQueries({ type: 'active' }, { cancelRefetch: false });
+  }
+}
+
+/** Keeps the socket connected while a user is signed in, and polls while it is unreachable. */
 export function RealtimeProvider({ children }) {
   const dispatch = useDispatch();
   const queryClient = useQueryClient();
   const userId = useSelector(selectUserId);
+  const hasNetwork = useHasNetwork();
+  const [isReachable, setIsReachable] = useState(true);
   const [connection] = useState(() =>
     createRealtimeConnection({
       url: getApiBaseUrl(),
       getToken: getApiToken,
+      onReachabilityChange: setIsReachable,
       // Events that were published during the outage are lost.
       onReconnected: () => queryClient.invalidateQueries(),
       onTokenRefused: () => dispatch(endLogin()),
     }),
   );
 
+  // Following the network state avoids waiting for a ping timeout and a reconnection delay.
   useEffect(() => {
-    if (userId) {
+    if (userId && hasNetwork) {
       connection.connect();
-      return connection.disconnect;
+      return () => {
+        connection.disconnect();
+        setIsReachable(true);
+      };
     }
-  }, [connection, userId]);
+  }, [connection, userId, hasNetwork]);
 
-  return <RealtimeContext value={connection}>{children}</RealtimeContext>;
+  useEffect(() => {
+    if (!isReachable) {
+      const timer = setInterval(() => pollActiveQueries(queryClient), POLLING_INTERVAL_MS);
+      return () => clearInterval(timer);
+    }
+  }, [isReachable, queryClient]);
+
+  return (
+    <RealtimeContext value={connection}>
+      <OfflineContext value={!hasNetwork || !isReachable}>{children}</OfflineContext>
+    </RealtimeContext>
+  );
 }
 
 export function useRealtimeEvent(eventName, listener) {

@@ -1,11 +1,19 @@
 import { io } from 'socket.io-client';
 
+const CONNECT_TIMEOUT_MS = 10000;
 const RECONNECT_DELAY_MS = 5000;
 
 /** Creates the Socket.IO connection. Listeners and rooms outlive reconnections. */
-export function createRealtimeConnection({ url, getToken, onReconnected, onTokenRefused }) {
+export function createRealtimeConnection({
+  url,
+  getToken,
+  onReachabilityChange,
+  onReconnected,
+  onTokenRefused,
+}) {
   const socket = io(url, {
     autoConnect: false,
+    timeout: CONNECT_TIMEOUT_MS,
     // Long polling would require sticky sessions on the server.
     transports: ['websocket'],
     auth: callback => callback({ token: getToken() }),
@@ -19,6 +27,7 @@ export function createRealtimeConnection({ url, getToken, onReconnected, onToken
   }
 
   function handleConnection() {
+    onReachabilityChange(true);
     subscriptions.forEach(sendJoin);
     if (wasInterrupted) {
       onReconnected();
@@ -33,11 +42,19 @@ export function createRealtimeConnection({ url, getToken, onReconnected, onToken
     }
   }
 
+  // A dropped connection usually returns at once, so only a failed attempt counts as unreachable.
+  function handleConnectionError(error) {
+    if (error.message === 'invalid_token') {
+      onTokenRefused();
+    } else {
+      onReachabilityChange(false);
+      handleInterruption();
+    }
+  }
+
   socket.on('connect', handleConnection);
   socket.on('disconnect', handleInterruption);
-  socket.on('connect_error', error =>
-    error.message === 'invalid_token' ? onTokenRefused() : handleInterruption(),
-  );
+  socket.on('connect_error', handleConnectionError);
 
   return {
     connect() {

@@ -5,7 +5,11 @@ import { createRealtimeConnection } from './realtime';
 const ROOM = { type: 'session', id: 'session-1' };
 
 function openConnection() {
-  const callbacks = { onReconnected: jest.fn(), onTokenRefused: jest.fn() };
+  const callbacks = {
+    onReachabilityChange: jest.fn(),
+    onReconnected: jest.fn(),
+    onTokenRefused: jest.fn(),
+  };
   const connection = createRealtimeConnection({ url: '', getToken: () => 'token', ...callbacks });
   connection.connect();
   return { connection, socket: io.mock.results[0].value, ...callbacks };
@@ -49,4 +53,15 @@ it.each([
   socket.receiveEvent('connect_error', new Error(message));
 
   expect(onTokenRefused).toHaveBeenCalledTimes(expectedCount);
+});
+
+it.each([
+  ['disconnect', true],
+  ['connect_error', false],
+])('after the event "%s" reports reachability as %s', (eventName, expected) => {
+  const { socket, onReachabilityChange } = openConnection();
+
+  socket.receiveEvent(eventName, new Error('websocket error'));
+
+  expect(onReachabilityChange).toHaveBeenLastCalledWith(expected);
 });

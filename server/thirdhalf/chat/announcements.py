@@ -72,4 +72,7 @@ def notify_recipients(
         session_id=session_id,
         title=" · ".join(map(isolate_direction, title_parts)),
         body=format_preview(message),
+        conversation_id=message.conversation_id,
+        source_id=message.id,
+        actor_id=message.sender_id,
     )

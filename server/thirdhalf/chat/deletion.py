@@ -8,6 +8,7 @@ from thirdhalf.chat.history import get_message_detail, get_visible_message
 from thirdhalf.chat.models import Message
 from thirdhalf.core.errors import ForbiddenError
 from thirdhalf.media.attachments import discard_media
+from thirdhalf.notifications.inbox import delete_source_notifications
 
 
 def erase_messages(db: Session, condition: ColumnElement[bool]) -> None:
@@ -24,6 +25,7 @@ def erase_user_messages(db: Session, *, user_id: UUID) -> None:
 def delete_message(db: Session, *, message_id: UUID) -> None:
     """Replace the message with a placeholder for all members. The caller checks the right to."""
     erase_messages(db, Message.id == message_id)
+    delete_source_notifications(db, source_id=message_id)
     message = get_message_detail(db, message_id=message_id)
     recipients = list_recipients(
         db, conversation_id=message.conversation_id, sender_id=message.sender_id

@@ -6,6 +6,7 @@ from sqlalchemy.orm import Session
 
 from thirdhalf.chat.announcements import publish_conversation_change
 from thirdhalf.conversations.access import get_conversation_for_update, get_conversation_member
+from thirdhalf.notifications.inbox import mark_conversation_notifications_read
 
 
 def set_read_position(db: Session, *, conversation_id: UUID, user_id: UUID, sequence: int) -> None:
@@ -13,6 +14,7 @@ def set_read_position(db: Session, *, conversation_id: UUID, user_id: UUID, sequ
     conversation = get_conversation_for_update(db, conversation_id=conversation_id)
     member = get_conversation_member(db, conversation_id=conversation_id, user_id=user_id)
     member.read_sequence = max(member.read_sequence, min(sequence, conversation.last_sequence))
+    mark_conversation_notifications_read(db, user_id=user_id, conversation_id=conversation_id)
     publish_conversation_change(db, conversation_id=conversation_id, user_ids=[user_id])
 
 

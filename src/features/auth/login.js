@@ -4,8 +4,9 @@ import { getAccountKey } from '../profile/profileQueries';
 import { selectUserId, signedIn, signedOut } from './authSlice';
 
 export function startLogin({ token, user }) {
-  return async (dispatch, getState, { services, queryClient }) => {
+  return async (dispatch, getState, { services, queryClient, queryPersistence }) => {
     await services.secureStorage.setToken(token);
+    await queryPersistence.start(user.id);
     setApiToken(token);
     queryClient.setQueryData(getAccountKey(user.id), user);
     dispatch(signedIn(user.id));
@@ -13,24 +14,26 @@ export function startLogin({ token, user }) {
 }
 
 export function endLogin() {
-  return async (dispatch, getState, { services, queryClient }) => {
+  return async (dispatch, getState, { services, queryClient, queryPersistence }) => {
     setApiToken(null);
     dispatch(signedOut());
     queryClient.clear();
-    await services.secureStorage.deleteToken();
+    await Promise.all([queryPersistence.erase(), services.secureStorage.deleteToken()]);
   };
 }
 
 export function restoreLogin() {
-  return async (dispatch, getState, { services }) => {
+  return async (dispatch, getState, { services, queryPersistence }) => {
+    const userId = selectUserId(getState());
     // The iOS keychain outlives an uninstall, so a token without a stored user id is ignored.
-    if (!selectUserId(getState())) {
+    if (!userId) {
       return;
     }
     // An unreadable keychain entry is equivalent to none: the user signs in again.
     const token = await services.secureStorage.getToken().catch(() => null);
     if (token) {
       setApiToken(token);
+      await queryPersistence.start(userId);
     } else {
       dispatch(signedOut());
     }

@@ -1,1 +1,3 @@
-export const CHAT_SCREENS = {};
+import { ChatScreen } from './screens/ChatScreen';
+
+export const CHAT_SCREENS = { Chat: ChatScreen };

@@ -1,3 +1,5 @@
+import { dropConversation } from '../chat/chatCache';
+
 export const SESSION_LISTS_KEY = ['sessions'];
 
 /** Also the prefix of the keys of the session's other data, which is dropped along with it. */
@@ -31,6 +33,7 @@ export function refreshSession(queryClient, { sessionId, revision }) {
 
 /** Discards the data of a session that the user is no longer a member of. */
 export function dropSession(queryClient, sessionId) {
+  dropConversation(queryClient, sessionId);
   queryClient.resetQueries({ queryKey: getSessionKey(sessionId) });
   queryClient.invalidateQueries({ queryKey: SESSION_LISTS_KEY });
 }

@@ -1,30 +1,27 @@
-import { showErrorToast } from '../../components/Toast';
+import { useDispatch, useSelector } from 'react-redux';
+
+import { partitionReplaced, selectPartition } from '../../services/queueSlice';
 import { useServices } from '../../services/ServicesContext';
-import { useSessionMutation } from './sessionQueries';
 import { applyVotes, getVotedIds } from './votes';
 
 /**
- * Shows the viewer's votes on `choices` (slots or restaurant options) before the response.
- * `sendVotes` receives the chosen ids and resolves to the session.
+ * Queues the viewer's votes on `choices` and shows them before the server has confirmed them.
+ * `entryType` is `slotVotes` for slots and `restaurantVote` for restaurant options.
  */
-export function useOptimisticVotes({ session, choices, sendVotes }) {
+export function useOptimisticVotes({ session, choices, entryType }) {
   const { haptics } = useServices();
-  // The scope sends quick taps in order, so the last one is the one that the server keeps.
-  const mutation = useSessionMutation(sendVotes, {
-    scope: { id: session.id },
-    onError: showErrorToast,
-  });
+  const dispatch = useDispatch();
+  const target = { type: entryType, targetId: session.id };
+  const entry = useSelector(state => selectPartition(state, target)[0]);
   const viewerId = session.viewerParticipantId;
-  const displayedChoices = mutation.isPending
-    ? applyVotes(choices, viewerId, mutation.variables)
-    : choices;
+  const displayedChoices = entry ? applyVotes(choices, viewerId, entry.payload.chosenIds) : choices;
 
   return {
     choices: displayedChoices,
     votedIds: getVotedIds(displayedChoices, viewerId),
     setVotes(chosenIds) {
       haptics.playTick();
-      mutation.mutate(chosenIds);
+      dispatch(partitionReplaced({ ...target, payload: { chosenIds } }));
     },
   };
 }

@@ -1,16 +1,74 @@
+import { useNavigation, useScrollToTop } from '@react-navigation/native';
+import { useRef } from 'react';
+import { FlatList } from 'react-native';
+
+import { loadNextPage } from '../../../api/pagination';
+import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
+import { ErrorState } from '../../../components/ErrorState';
 import { Screen } from '../../../components/Screen';
 import { TabHeader } from '../../../components/TabHeader';
+import { usePullToRefresh } from '../../../components/usePullToRefresh';
+import { useConversationListQuery } from '../chatQueries';
+import { ConversationListSkeleton } from '../components/conversations/ConversationListSkeleton';
+import { ConversationMenu } from '../components/conversations/ConversationMenu';
+import { ConversationRow } from '../components/conversations/ConversationRow';
+import { useLongPressMenu } from '../useLongPressMenu';
 
-export function MessagesScreen() {
-  return (
-    <Screen>
-      <TabHeader title="Messages" />
+function ConversationList({ onLongPress }) {
+  const navigation = useNavigation();
+  const query = useConversationListQuery();
+  const refreshControl = usePullToRefresh(query);
+  const listRef = useRef(null);
+  useScrollToTop(listRef);
+
+  if (!query.data) {
+    return query.isError ? (
+      <ErrorState title="We couldn't load your messages" query={query} />
+    ) : (
+      <ConversationListSkeleton />
+    );
+  }
+  if (query.data.length === 0) {
+    return (
       <EmptyState
         icon="message-text-outline"
         title="No conversations yet"
-        message="Your sessions and their votes are on Home."
-      />
+        message="Every session has its own chat, and you can write to your contacts directly."
+      >
+        <Button isPill label="See my sessions" onPress={() => navigation.navigate('Home')} />
+        <Button
+          variant="link"
+          label="Message a contact"
+          onPress={() => navigation.navigate('Profile')}
+        />
+      </EmptyState>
+    );
+  }
+  return (
+    <FlatList
+      ref={listRef}
+      data={query.data}
+      renderItem={({ item }) => (
+        <ConversationRow
+          conversation={item}
+          onPress={() => navigation.navigate('Chat', { conversationId: item.id })}
+          onLongPress={() => onLongPress(item)}
+        />
+      )}
+      refreshControl={refreshControl}
+      onEndReached={() => loadNextPage(query)}
+    />
+  );
+}
+
+export function MessagesScreen() {
+  const menu = useLongPressMenu();
+  return (
+    <Screen>
+      <TabHeader title="Messages" />
+      <ConversationList onLongPress={menu.openMenu} />
+      {menu.item && <ConversationMenu menu={menu} />}
     </Screen>
   );
 }

@@ -1,13 +1,12 @@
 import { PlaceCredit } from '../../place/components/PlaceCredit';
 import { useOptimisticVotes } from '../../session/useOptimisticVotes';
-import { setRestaurantVote } from '../restaurantApi';
 import { RestaurantChoice } from './RestaurantChoice';
 
 export function RestaurantVoting({ session }) {
   const { choices, votedIds, setVotes } = useOptimisticVotes({
     session,
     choices: session.restaurantOptions,
-    sendVotes: ([optionId = null]) => setRestaurantVote(session.id, { optionId }),
+    entryType: 'restaurantVote',
   });
 
   return (

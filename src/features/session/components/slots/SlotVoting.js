@@ -1,4 +1,3 @@
-import { setSlotVotes } from '../../sessionApi';
 import { getFutureSlots } from '../../sessionRules';
 import { useOptimisticVotes } from '../../useOptimisticVotes';
 import { SlotList } from './SlotList';
@@ -7,7 +6,7 @@ export function SlotVoting({ session }) {
   const { choices, votedIds, setVotes } = useOptimisticVotes({
     session,
     choices: getFutureSlots(session),
-    sendVotes: slotIds => setSlotVotes(session.id, { slotIds }),
+    entryType: 'slotVotes',
   });
   const toggleVote = slotId =>
     setVotes(

@@ -1,0 +1,65 @@
+import { StyleSheet, View } from 'react-native';
+
+import { Icon } from '../../../../components/Icon';
+import { IconButton } from '../../../../components/IconButton';
+import { Text } from '../../../../components/Text';
+import { radii, sizes, spacing } from '../../../../theme/theme';
+import { createStylesHook } from '../../../../theme/ThemeContext';
+import { formatMediaTime } from '../../../media/mediaRules';
+import { MAX_VOICE_DURATION_SEC } from '../../useVoiceRecorder';
+
+const COUNTDOWN_SEC = 10;
+
+/** Covers the composer's input while `recorder` is recording. */
+export function RecordingBar({ recorder }) {
+  const styles = useStyles();
+  const isHeld = recorder.mode === 'hold';
+  const remainingSec = MAX_VOICE_DURATION_SEC - recorder.elapsedSec;
+  const hint = isHeld ? 'Slide to cancel' : 'Recording';
+
+  return (
+    <View style={[StyleSheet.absoluteFill, styles.bar]}>
+      {!isHeld && (
+        <IconButton
+          icon="trash-can-outline"
+          color="error"
+          label="Discard recording"
+          onPress={recorder.cancelRecording}
+        />
+      )}
+      <View style={styles.pill}>
+        <Icon name="record" size={18} color="error" />
+        <Text role="timer" variant="label" maxFontSizeMultiplier={1.3} style={styles.time}>
+          {formatMediaTime(recorder.elapsedSec)}
+        </Text>
+        <View style={styles.hint}>
+          {isHeld && <Icon name="chevron-left" color="textSecondary" />}
+          <Text color="textSecondary" numberOfLines={1} maxFontSizeMultiplier={1.3}>
+            {remainingSec <= COUNTDOWN_SEC ? `Sends in ${remainingSec} s` : hint}
+          </Text>
+        </View>
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createStylesHook(colors => ({
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    gap: spacing.sm,
+    backgroundColor: colors.background,
+  },
+  pill: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    height: sizes.touchTarget,
+    paddingHorizontal: spacing.md,
+    borderRadius: radii.full,
+    backgroundColor: colors.errorFill,
+  },
+  time: { fontVariant: ['tabular-nums'] },
+  hint: { flex: 1, flexDirection: 'row', alignItems: 'center', justifyContent: 'center' },
+}));

@@ -1,0 +1,50 @@
+import { getErrorMessage } from '../../../api/errorMessages';
+import { isNotFoundError } from '../../../api/errors';
+import { Button } from '../../../components/Button';
+import { EmptyState } from '../../../components/EmptyState';
+import { ErrorState } from '../../../components/ErrorState';
+import { Screen } from '../../../components/Screen';
+import { ScreenHeader } from '../../../components/ScreenHeader';
+import { useConversationQuery } from '../chatQueries';
+import { ChatContent } from '../components/ChatContent';
+import { ChatHeader } from '../components/ChatHeader';
+import { ChatSkeleton } from '../components/ChatSkeleton';
+
+function ChatPlaceholder({ query, onBack }) {
+  if (isNotFoundError(query.error)) {
+    return (
+      <EmptyState
+        icon="message-off-outline"
+        title="This chat isn't available"
+        message={getErrorMessage(query.error)}
+      >
+        <Button isPill variant="secondary" label="Go back" onPress={onBack} />
+      </EmptyState>
+    );
+  }
+  return query.isError ? (
+    <ErrorState title="We couldn't load the chat" query={query} />
+  ) : (
+    <ChatSkeleton />
+  );
+}
+
+/** The route takes `{sessionId}`, `{conversationId}` or, for a direct conversation, `{userId}`. */
+export function ChatScreen({ navigation, route }) {
+  const query = useConversationQuery(route.params);
+  if (!query.data || isNotFoundError(query.error)) {
+    return (
+      <Screen header={<ScreenHeader title="Chat" />}>
+        <ChatPlaceholder query={query} onBack={() => navigation.goBack()} />
+      </Screen>
+    );
+  }
+  return (
+    <Screen
+      header={<ChatHeader conversation={query.data} />}
+      offlineMessage="You're offline. Messages will send when you're back."
+    >
+      <ChatContent conversation={query.data} />
+    </Screen>
+  );
+}
