@@ -63,7 +63,8 @@ test('a removed member loses the open session', async ({ openSession, organiser,
   const app = await openSession(organiser, session);
 
   await pressButton(app, 'Group');
-  await pressButton(app, 'Remove Noor');
+  await pressButton(app, 'Options for Noor');
+  await pressButton(app, 'Remove from session');
   await pressButton(app, 'Yes, remove');
 
   await expect(getButton(memberApp, 'Back to Home')).toBeVisible();

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
-export function Stepper({ label, value, min, max, onChange }) {
+export function Stepper({ label, value, valueLabel = value, min, max, onChange }) {
   return (
     <View style={styles.stepper}>
       <IconButton
@@ -13,7 +13,7 @@ export function Stepper({ label, value, min, max, onChange }) {
         onPress={() => onChange(value - 1)}
       />
       <Text aria-live="polite" variant="heading" align="center" style={styles.value}>
-        {value}
+        {valueLabel}
       </Text>
       <IconButton
         icon="plus"
@@ -27,5 +27,5 @@ export function Stepper({ label, value, min, max, onChange }) {
 
 const styles = StyleSheet.create({
   stepper: { flexDirection: 'row', alignItems: 'center' },
-  value: { minWidth: 44 },
+  value: { minWidth: 52 },
 });

@@ -5,6 +5,7 @@ import { authSlice, signedOut } from '../features/auth/authSlice';
 import { messageDraftSlice } from '../features/chat/messageDraftSlice';
 import { uploadProgressSlice } from '../features/chat/uploadProgressSlice';
 import { notificationSlice } from '../features/notification/notificationSlice';
+import { groupUpdateSlice } from '../features/session/groupUpdateSlice';
 import { sessionDraftSlice } from '../features/session/sessionDraftSlice';
 import { settingsSlice } from '../features/settings/settingsSlice';
 import { ticketSlice } from '../features/ticket/ticketSlice';
@@ -16,6 +17,7 @@ const STORAGE_VERSION = 1;
 const combinedReducer = combineSlices(
   authSlice,
   messageDraftSlice,
+  groupUpdateSlice,
   navigationSlice,
   notificationSlice,
   queueSlice,

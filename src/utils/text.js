@@ -1,5 +1,4 @@
 const RIGHT_TO_LEFT_CHARACTER = /[\u0590-\u08ff\ufb1d-\ufdff\ufe70-\ufefc]/;
-const MAX_LISTED_NAME_COUNT = 4;
 
 /** Wraps right-to-left `text` in Unicode isolates, so that it cannot reorder a sentence. */
 export function isolateDirection(text) {
@@ -15,10 +14,10 @@ export function formatCount(count, singular, plural = `${singular}s`) {
   return `${count} ${count === 1 ? singular : plural}`;
 }
 
-export function formatNames(names) {
+export function formatNames(names, { maxNameCount = 4 } = {}) {
   const parts = names.map(isolateDirection);
-  if (parts.length > MAX_LISTED_NAME_COUNT) {
-    const otherCount = parts.splice(MAX_LISTED_NAME_COUNT - 1).length;
+  if (parts.length > maxNameCount) {
+    const otherCount = parts.splice(maxNameCount - 1).length;
     parts.push(`${otherCount} others`);
   }
   return parts.length < 2 ? parts.join('') : `${parts.slice(0, -1).join(', ')} and ${parts.at(-1)}`;

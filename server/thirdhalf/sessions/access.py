@@ -89,10 +89,14 @@ def get_member_revision(db: Session, *, session_id: UUID, user_id: UUID) -> int:
 def get_organised_session(db: Session, *, session_id: UUID, user_id: UUID) -> SportSession:
     """Return the session with its row locked, provided that `user_id` organises it."""
     session = get_session_for_update(db, session_id=session_id)
-    if session.organiser_id != user_id:
-        get_member(db, session_id=session_id, user_id=user_id)
-        raise ForbiddenError("organiser_required", f"caller does not organise session {session_id}")
+    require_organiser(db, session=session, user_id=user_id)
     return session
+
+
+def require_organiser(db: Session, *, session: SportSession, user_id: UUID) -> None:
+    if session.organiser_id != user_id:
+        get_member(db, session_id=session.id, user_id=user_id)
+        raise ForbiddenError("organiser_required", f"caller does not organise session {session.id}")
 
 
 def require_status(session: SportSession, *allowed_statuses: SessionStatus) -> None:

@@ -30,6 +30,7 @@ def notify_participants(
         user_ids=[user_id for user_id in user_ids if user_id != actor_id],
         kind=kind,
         session_id=session.id,
+        actor_id=actor_id,
         title=title,
         body=body,
     )

@@ -10,6 +10,7 @@ from thirdhalf.core.clock import get_now
 from thirdhalf.places.time_zones import convert_to_utc, convert_to_wall_time
 from thirdhalf.sessions.access import list_participants
 from thirdhalf.sessions.creation import create_session
+from thirdhalf.sessions.events import publish_vote_change
 from thirdhalf.sessions.guest_mail import find_subscription
 from thirdhalf.sessions.guest_tokens import select_own_guests
 from thirdhalf.sessions.invitations import announce_invitation
@@ -114,6 +115,7 @@ def repeat_session(db: Session, *, session: SportSession, new_session_id: UUID) 
         copy_participant(db, source=participant, session=new_session)
         for participant in list_returning_participants(db, session=session)
     ]
+    publish_vote_change(db, session=session)
     announce_invitation(db, session=new_session, invitees=invitees)
 
 

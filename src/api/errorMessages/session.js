@@ -12,6 +12,18 @@ export const SESSION_MESSAGES = {
   session_cancelled: 'This session was cancelled.',
   session_done: 'This session has already been played.',
 
+  session_started: "The game has started, so that can't change now.",
+  name_required: 'Enter a name.',
+  name_too_long: 'Use 30 characters or fewer.',
+  name_taken: 'Someone in the group already has that name. Add an initial.',
+  contact_not_found: "One of those people isn't in your contacts any more.",
+  too_many_participants: 'A session can have up to 200 people.',
+  link_invalid: 'That link has expired. Open it again from the web page.',
+  max_players_too_low: 'More people than that are playing. Free a place first.',
+  spot_in_other_time_zone: 'That spot is in another time zone. Create a new session for it.',
+  reminded_recently: 'You can send one reminder every 12 hours.',
+  deadline_too_late: 'Pick a deadline before the last time on offer.',
+
   slot_in_past: 'That time has already passed.',
   slot_too_far: 'That date is too far ahead.',
   slot_time_skipped: "The clocks change that night, so that time doesn't exist.",

@@ -20,9 +20,8 @@ export const joinSession = body => apiClient.post('/sessions/join', body);
 /** @type {(sessionId: string) => Promise<void>} */
 export const leaveSession = sessionId => apiClient.post(`/sessions/${sessionId}/leave`);
 
-/** @type {(sessionId: string, participantId: string) => Promise<Schema.SessionDetail>} */
-export const removeParticipant = (sessionId, participantId) =>
-  apiClient.delete(`/sessions/${sessionId}/participants/${participantId}`);
+/** @type {(sessionId: string) => Promise<Schema.SessionDetail>} */
+export const joinPublicSession = sessionId => apiClient.post(`/sessions/${sessionId}/join`);
 
 /** @type {(sessionId: string, body: Schema.SlotsRequest) => Promise<Schema.SessionDetail>} */
 export const addSlots = (sessionId, body) => apiClient.post(`/sessions/${sessionId}/slots`, body);

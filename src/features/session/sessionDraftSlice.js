@@ -1,12 +1,19 @@
 import { createSlice } from '@reduxjs/toolkit';
 import uuid from 'react-native-uuid';
 
-const EMPTY_DRAFT = { id: null, sport: '', slots: [], spot: null, visibility: 'private' };
+const EMPTY_DRAFT = {
+  id: null,
+  sport: '',
+  slots: [],
+  spot: null,
+  maxPlayers: null,
+  visibility: 'private',
+};
 
 /** The session being created. It is kept until creation, so leaving a step loses nothing. */
 export const sessionDraftSlice = createSlice({
   name: 'sessionDraft',
-  initialState: { draft: EMPTY_DRAFT, previousSpot: null },
+  initialState: { draft: EMPTY_DRAFT },
   reducers: {
     draftChanged: {
       // A retry of an unchanged draft keeps its id, so the server creates it once.
@@ -15,13 +22,12 @@ export const sessionDraftSlice = createSlice({
         Object.assign(state.draft, changes);
       },
     },
-    draftSubmitted: state => ({ draft: EMPTY_DRAFT, previousSpot: state.draft.spot }),
+    draftSubmitted: () => ({ draft: EMPTY_DRAFT }),
   },
   selectors: {
     selectDraft: state => state.draft,
-    selectPreviousSpot: state => state.previousSpot,
   },
 });
 
 export const { draftChanged, draftSubmitted } = sessionDraftSlice.actions;
-export const { selectDraft, selectPreviousSpot } = sessionDraftSlice.selectors;
+export const { selectDraft } = sessionDraftSlice.selectors;

@@ -29,10 +29,12 @@ export function useSessionQuery(sessionId) {
   });
 }
 
-export function useSessionPreviewQuery(shareCode) {
+/** Loads the session behind `shareCode`, or the public session `sessionId`. */
+export function useSessionPreviewQuery({ shareCode, sessionId }) {
   return useQuery({
-    queryKey: ['sessionPreview', shareCode],
-    queryFn: () => sessionApi.previewSession(shareCode),
+    queryKey: ['sessionPreview', shareCode ?? sessionId],
+    queryFn: () =>
+      shareCode ? sessionApi.previewSession(shareCode) : sessionApi.getSession(sessionId),
     // A preview states whether the viewer is a member, so it must not outlive its screen.
     gcTime: 0,
   });
@@ -56,13 +58,13 @@ export function useCreateSessionMutation() {
   return useSessionMutation(sessionApi.createSession, { onError: showErrorToast });
 }
 
-/** Joins with `shareCode`, and votes for `slotIds` in the same request if they are given. */
+/** Joins the session, and votes for `slotIds` in the same request if they are given. */
 export function useJoinSessionMutation({ sessionId, shareCode }) {
+  const joinSession = () =>
+    shareCode ? sessionApi.joinSession({ shareCode }) : sessionApi.joinPublicSession(sessionId);
   return useSessionMutation(
     slotIds =>
-      slotIds
-        ? sessionApi.setSlotVotes(sessionId, { slotIds, shareCode })
-        : sessionApi.joinSession({ shareCode }),
+      slotIds ? sessionApi.setSlotVotes(sessionId, { slotIds, shareCode }) : joinSession(),
     { onError: showErrorToast },
   );
 }
@@ -80,17 +82,11 @@ export function useRemoveSlotMutation(sessionId) {
 }
 
 export function useLockSessionMutation(sessionId) {
-  return useSessionMutation(slotId => sessionApi.lockSession(sessionId, { slotId }));
+  return useSessionMutation(body => sessionApi.lockSession(sessionId, body));
 }
 
 export function useCancelSessionMutation(sessionId) {
   return useSessionMutation(() => sessionApi.cancelSession(sessionId));
-}
-
-export function useRemoveParticipantMutation(sessionId) {
-  return useSessionMutation(participantId =>
-    sessionApi.removeParticipant(sessionId, participantId),
-  );
 }
 
 export function useLeaveSessionMutation(sessionId, { onLeft }) {

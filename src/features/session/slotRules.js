@@ -1,8 +1,15 @@
 import { getFieldErrorCodes } from '../../api/errors';
-import { formatDay, getClockTime } from '../../utils/wallTime';
+import {
+  addCalendarDays,
+  buildWallTime,
+  formatDay,
+  getClockTime,
+  getDay,
+} from '../../utils/wallTime';
 
 export const MAX_SLOT_COUNT = 6;
 
+const DEADLINE_TIME = '20:00';
 const SUGGESTION_COUNT = 5;
 const WEEKDAY_TIMES = ['19:00', '18:00', '20:00', '18:30', '17:30'];
 const WEEKEND_TIMES = ['10:00', '11:00', '14:00', '17:00', '09:00'];
@@ -13,6 +20,21 @@ export function getSuggestedTimes(day, slots) {
   const usedTimes = slots.map(slot => getClockTime(slot.localStart));
   const times = new Set([...usedTimes, ...(isWeekend ? WEEKEND_TIMES : WEEKDAY_TIMES)]);
   return [...times].slice(0, SUGGESTION_COUNT).sort();
+}
+
+/** Returns this evening, tomorrow evening and the evenings before the first future slot. */
+export function getSuggestedDeadlines(slots, localNow) {
+  const firstStart = slots.find(slot => slot.localStart > localNow)?.localStart ?? localNow;
+  const days = [
+    getDay(localNow),
+    addCalendarDays(localNow, 1),
+    addCalendarDays(firstStart, -2),
+    addCalendarDays(firstStart, -1),
+  ];
+  return days
+    .map(day => buildWallTime(day, DEADLINE_TIME))
+    .filter(deadline => deadline > localNow && deadline < firstStart)
+    .sort();
 }
 
 export function insertSlot(slots, slot) {

@@ -5,16 +5,23 @@ from fastapi import APIRouter
 from thirdhalf.auth.dependencies import CurrentUser
 from thirdhalf.core.database import open_transaction
 from thirdhalf.sessions import invitations, participants
-from thirdhalf.sessions.access import get_member, get_organised_session, get_session_for_update
+from thirdhalf.sessions.access import (
+    get_member,
+    get_organised_session,
+    get_session_for_update,
+    require_organiser,
+)
 from thirdhalf.sessions.attendance import set_own_attendance
 from thirdhalf.sessions.detail import get_session_detail
+from thirdhalf.sessions.models import SportSession
+from thirdhalf.sessions.reachability import list_unreachable_ids
 from thirdhalf.sessions.request_schemas import (
     AttendanceRequest,
     InvitationRequest,
     JoinRequest,
     TransferRequest,
 )
-from thirdhalf.sessions.response_schemas import SessionDetail
+from thirdhalf.sessions.response_schemas import SessionDetail, UnreachableParticipants
 from thirdhalf.sessions.share_codes import resolve_share_code
 
 router = APIRouter(prefix="/sessions")
@@ -77,3 +84,13 @@ def transfer_session(session_id: UUID, body: TransferRequest, user: CurrentUser)
         session = get_organised_session(db, session_id=session_id, user_id=user.id)
         invitations.transfer_session(db, session=session, participant_id=body.participant_id)
         return get_session_detail(db, session_id=session_id, user_id=user.id)
+
+
+@router.get("/{session_id}/unreachable-participants")
+def list_unreachable_participants(session_id: UUID, user: CurrentUser) -> UnreachableParticipants:
+    """Tell the organiser to whom a change of plan cannot be emailed."""
+    with open_transaction() as db:
+        get_member(db, session_id=session_id, user_id=user.id)
+        session = db.get_one(SportSession, session_id)
+        require_organiser(db, session=session, user_id=user.id)
+        return UnreachableParticipants(participant_ids=list_unreachable_ids(db, session=session))

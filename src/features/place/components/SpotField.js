@@ -1,9 +1,12 @@
 import { useState } from 'react';
 import { ActivityIndicator, Keyboard, StyleSheet } from 'react-native';
 
+import { Chip } from '../../../components/Chip';
+import { HorizontalScrollView } from '../../../components/HorizontalScrollView';
 import { IconButton } from '../../../components/IconButton';
 import { PermissionSheet } from '../../../components/PermissionSheet';
 import { TextField } from '../../../components/TextField';
+import { useSheets } from '../../../components/useSheets';
 import { sizes } from '../../../theme/theme';
 import { useTheme } from '../../../theme/ThemeContext';
 import { useLocateMutation, usePositionQuery } from '../placeQueries';
@@ -14,16 +17,15 @@ const MIN_SEARCH_LENGTH = 2;
 
 /**
  * Edits `spot`, a `{name, lat, lon}` or null, by search or from the device's location.
- * Results are ranked from the device's position, or from `fallbackOrigin` without one.
+ * Results are ranked from the device's position, or from the first of `recentSpots` without one.
  */
-export function SpotField({ spot, fallbackOrigin, error, onChange }) {
+export function SpotField({ spot, recentSpots, error, onChange }) {
   const { colors } = useTheme();
   const { data: position } = usePositionQuery();
   const locateMutation = useLocateMutation();
   const [searchText, setSearchText] = useState('');
   const [spotToPin, setSpotToPin] = useState(null);
-  const [openSheet, setOpenSheet] = useState(null);
-  const closeSheet = () => setOpenSheet(null);
+  const { openSheet, closeSheet, getSheetProps } = useSheets();
 
   function editText(text) {
     setSearchText(text);
@@ -34,7 +36,7 @@ export function SpotField({ spot, fallbackOrigin, error, onChange }) {
 
   function openPinSheet(approximateSpot) {
     setSpotToPin(approximateSpot);
-    setOpenSheet('pin');
+    openSheet('pin');
   }
 
   function confirmSpot({ name, lat, lon }) {
@@ -56,7 +58,7 @@ export function SpotField({ spot, fallbackOrigin, error, onChange }) {
       onSuccess: coordinate =>
         coordinate
           ? openPinSheet({ name: spot ? '' : searchText, ...coordinate })
-          : setOpenSheet('permission'),
+          : openSheet('permission'),
     });
   }
 
@@ -97,24 +99,31 @@ export function SpotField({ spot, fallbackOrigin, error, onChange }) {
         }
         onChangeText={editText}
       />
+      {!spot && !searchText && recentSpots.length > 0 && (
+        <HorizontalScrollView role="radiogroup" aria-label="Recent spots">
+          {recentSpots.map(recentSpot => (
+            <Chip
+              key={recentSpot.name}
+              icon="history"
+              label={recentSpot.name}
+              isSelected={false}
+              onPress={() => selectResult(recentSpot)}
+            />
+          ))}
+        </HorizontalScrollView>
+      )}
       {!spot && searchText.trim().length >= MIN_SEARCH_LENGTH && (
         <SpotResults
           text={searchText}
-          origin={position ?? fallbackOrigin}
+          origin={position ?? recentSpots[0]}
           onSelect={selectResult}
         />
       )}
-      <SpotPinSheet
-        isVisible={openSheet === 'pin'}
-        spot={spotToPin}
-        onConfirm={confirmSpot}
-        onClose={closeSheet}
-      />
+      <SpotPinSheet {...getSheetProps('pin')} spot={spotToPin} onConfirm={confirmSpot} />
       <PermissionSheet
-        isVisible={openSheet === 'permission'}
+        {...getSheetProps('permission')}
         title="Location is off"
         message="Search for the spot by name, or allow location access in Settings."
-        onClose={closeSheet}
       />
     </>
   );

@@ -5,10 +5,25 @@ import { IconTile } from '../../../components/IconTile';
 import { Text } from '../../../components/Text';
 import { spacing } from '../../../theme/theme';
 import { joinDetails } from '../../../utils/text';
+import { useTimeFormat } from '../../../utils/useTimeFormat';
 import { getCuisineIcon } from '../cuisineIcons';
 
+function describeHours({ hasListedHours, localClosingTime }, formatTime) {
+  if (localClosingTime) {
+    return `Open until ${formatTime(localClosingTime)}`;
+  }
+  return hasListedHours ? 'Open 24 hours' : 'Hours not listed';
+}
+
 /** A restaurant's description. `children` follow it. */
-export function RestaurantCard({ option, isSelected, children, ...cardProps }) {
+export function RestaurantCard({
+  option,
+  isSelected,
+  showsAddress = false,
+  children,
+  ...cardProps
+}) {
+  const { formatTime } = useTimeFormat();
   const details = joinDetails(
     option.cuisine,
     option.walkingMinutes && `${option.walkingMinutes} min walk`,
@@ -28,11 +43,14 @@ export function RestaurantCard({ option, isSelected, children, ...cardProps }) {
         <Text variant="small" color="textSecondary">
           {details || 'Added by the organiser'}
         </Text>
-        {Boolean(option.address) && (
-          <Text variant="small" color="textSecondary" numberOfLines={1}>
+        {showsAddress && Boolean(option.address) && (
+          <Text variant="small" color="textSecondary">
             {option.address}
           </Text>
         )}
+        <Text variant="small" color={option.hasListedHours ? 'success' : 'textSecondary'}>
+          {describeHours(option, formatTime)}
+        </Text>
       </View>
       {children}
     </Card>

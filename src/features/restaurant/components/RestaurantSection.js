@@ -20,7 +20,7 @@ function RestaurantResult({ session, mealTime }) {
   return (
     <>
       <SectionHeader title="After the game" hint={`From ${mealTime}`} />
-      <RestaurantCard option={restaurant} isSelected>
+      <RestaurantCard option={restaurant} isSelected showsAddress>
         {isOnMap && (
           <DirectionsButton name={restaurant.name} lat={restaurant.lat} lon={restaurant.lon} />
         )}

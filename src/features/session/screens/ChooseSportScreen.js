@@ -22,15 +22,20 @@ export function ChooseSportScreen({ navigation }) {
   const { sport } = useSelector(selectDraft);
   const [customText, setCustomText] = useState(getSportStyle(sport).name ? '' : sport);
 
+  function setSport(text) {
+    const { name = text.trim(), maxPlayers = null } = getSportStyle(text);
+    dispatch(draftChanged({ sport: name, maxPlayers }));
+  }
+
   function selectSport(name) {
     Keyboard.dismiss();
     setCustomText('');
-    dispatch(draftChanged({ sport: name }));
+    setSport(name);
   }
 
   function editCustomText(text) {
     setCustomText(text);
-    dispatch(draftChanged({ sport: getSportStyle(text).name ?? text.trim() }));
+    setSport(text);
   }
 
   function openNextStep() {

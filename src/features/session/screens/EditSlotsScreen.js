@@ -6,9 +6,9 @@ import { Screen } from '../../../components/Screen';
 import { ScreenHeader } from '../../../components/ScreenHeader';
 import { SectionHeader } from '../../../components/SectionHeader';
 import { useSpotClock } from '../../place/placeQueries';
-import { SessionLoader } from '../components/SessionLoader';
 import { SlotEditor } from '../components/slots/SlotEditor';
 import { SlotRow, SlotRowGroup } from '../components/slots/SlotRow';
+import { createSessionScreen } from '../createSessionScreen';
 import { useAddSlotsMutation, useRemoveSlotMutation } from '../sessionQueries';
 import { countVoters, getFutureSlots } from '../sessionRules';
 import { getSlotErrorCode, MAX_SLOT_COUNT } from '../slotRules';
@@ -35,7 +35,7 @@ function SavedSlots({ session, slots }) {
   );
 }
 
-function SlotsForm({ session, onSaved }) {
+function SlotsForm({ session, navigation }) {
   const [slots, setSlots] = useState([]);
   const { localNow, zoneLabel } = useSpotClock({ lat: session.spotLat, lon: session.spotLon });
   const mutation = useAddSlotsMutation(session.id);
@@ -63,16 +63,10 @@ function SlotsForm({ session, onSaved }) {
         label="Add times"
         disabled={slots.length === 0 || errorCodes.some(Boolean)}
         isLoading={mutation.isPending}
-        onPress={() => mutation.mutate({ slots }, { onSuccess: onSaved })}
+        onPress={() => mutation.mutate({ slots }, { onSuccess: () => navigation.goBack() })}
       />
     </Screen>
   );
 }
 
-export function EditSlotsScreen({ navigation, route }) {
-  return (
-    <SessionLoader sessionId={route.params.sessionId}>
-      {session => <SlotsForm session={session} onSaved={() => navigation.goBack()} />}
-    </SessionLoader>
-  );
-}
+export const EditSlotsScreen = createSessionScreen(SlotsForm);

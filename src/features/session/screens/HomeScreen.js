@@ -9,6 +9,7 @@ import { Screen } from '../../../components/Screen';
 import { TabHeader } from '../../../components/TabHeader';
 import { shadows, spacing } from '../../../theme/theme';
 import { isolateDirection } from '../../../utils/text';
+import { InboxButton } from '../../notification/components/InboxButton';
 import { useAccountQuery } from '../../profile/profileQueries';
 import { HomeEmptyState } from '../components/home/HomeEmptyState';
 import { HomeSkeleton } from '../components/home/HomeSkeleton';
@@ -63,6 +64,7 @@ export function HomeScreen({ navigation }) {
         title={`Hi, ${isolateDirection(account.displayName)}`}
       >
         <IconButton icon="link-variant-plus" label="Join with a code" onPress={openCodeSheet} />
+        <InboxButton />
       </TabHeader>
       <HomeContent
         onCreate={() => navigation.navigate('ChooseSport')}

@@ -9,15 +9,12 @@ import { SectionHeader } from '../../../components/SectionHeader';
 import { getSportStyle } from '../../../theme/sportStyles';
 import { SpotField } from '../../place/components/SpotField';
 import { useSpotClock } from '../../place/placeQueries';
+import { MaxPlayersField } from '../components/create/MaxPlayersField';
 import { StepHeader } from '../components/create/StepHeader';
 import { VisibilityField } from '../components/create/VisibilityField';
 import { SlotEditor } from '../components/slots/SlotEditor';
-import {
-  draftChanged,
-  draftSubmitted,
-  selectDraft,
-  selectPreviousSpot,
-} from '../sessionDraftSlice';
+import { useRecentSpotsQuery } from '../organiserQueries';
+import { draftChanged, draftSubmitted, selectDraft } from '../sessionDraftSlice';
 import { useCreateSessionMutation } from '../sessionQueries';
 import { getSlotErrorCode, MAX_SLOT_COUNT } from '../slotRules';
 
@@ -27,8 +24,8 @@ const KEYBOARD_CLEARANCE = 220;
 export function PlanSessionScreen({ navigation }) {
   const dispatch = useDispatch();
   const draft = useSelector(selectDraft);
-  const previousSpot = useSelector(selectPreviousSpot);
-  const { sport, slots, spot, visibility } = draft;
+  const { data: recentSpots = [] } = useRecentSpotsQuery();
+  const { sport, slots, spot, maxPlayers, visibility } = draft;
   const { localNow, zoneLabel } = useSpotClock(spot);
   const mutation = useCreateSessionMutation();
   const scrollRef = useRef(null);
@@ -65,6 +62,7 @@ export function PlanSessionScreen({ navigation }) {
         id: draft.id,
         sport,
         slots,
+        maxPlayers,
         visibility,
         spotName: spot.name,
         spotLat: spot.lat,
@@ -90,11 +88,14 @@ export function PlanSessionScreen({ navigation }) {
         <SectionHeader title="Where?" />
         <SpotField
           spot={spot}
-          fallbackOrigin={previousSpot}
+          recentSpots={recentSpots}
           error={hasSubmitted && !spot && 'Choose a spot from the search, or use your location.'}
           onChange={changeSpot}
         />
-        <SectionHeader title="Who can join?" />
+        <MaxPlayersField
+          value={maxPlayers}
+          onChange={value => changeDraft({ maxPlayers: value })}
+        />
         <VisibilityField
           value={visibility}
           onChange={value => changeDraft({ visibility: value })}

@@ -1,16 +1,18 @@
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 
 import { getErrorMessage } from '../../../api/errorMessages';
 import { isNotFoundError } from '../../../api/errors';
 import { ActionBar } from '../../../components/ActionBar';
 import { useServices } from '../../../services/ServicesContext';
+import { MergePrompt } from '../../participant/components/MergePrompt';
+import { useMergePreviewQuery } from '../../participant/participantQueries';
 import { ClosedSessionNotice } from '../components/detail/ClosedSessionNotice';
 import { SessionLayout } from '../components/detail/SessionLayout';
 import { SpotCard } from '../components/detail/SpotCard';
 import { SessionPlaceholder } from '../components/SessionPlaceholder';
 import { SlotList } from '../components/slots/SlotList';
 import { useJoinSessionMutation, useSessionPreviewQuery } from '../sessionQueries';
-import { getFutureSlots, isOpen } from '../sessionRules';
+import { getFutureSlots, isFull, isOpen } from '../sessionRules';
 
 function SessionPreview({ navigation, session, shareCode }) {
   const { haptics } = useServices();
@@ -33,7 +35,7 @@ function SessionPreview({ navigation, session, shareCode }) {
     <ActionBar
       caption="Organised by"
       value={session.organiserName}
-      label="Join"
+      label={isFull(session) ? 'Join the waitlist' : 'Join'}
       isLoading={joinMutation.isPending}
       onPress={() => joinMutation.mutate()}
     />
@@ -57,13 +59,26 @@ function SessionPreview({ navigation, session, shareCode }) {
 
 /** Shows a session to a non-member, and hands over to `SessionScreen` once they join or vote. */
 export function SessionPreviewScreen({ navigation, route }) {
-  const { shareCode } = route.params;
-  const query = useSessionPreviewQuery(shareCode);
-  if (!query.data) {
+  const { shareCode, sessionId, mergeToken } = route.params;
+  const query = useSessionPreviewQuery({ shareCode, sessionId });
+  const mergeQuery = useMergePreviewQuery(mergeToken);
+  const [isMergeDeclined, setIsMergeDeclined] = useState(false);
+
+  if (!query.data || mergeQuery.isLoading) {
     return (
       <SessionPlaceholder
         query={query}
         unavailableMessage={isNotFoundError(query.error) && getErrorMessage(query.error)}
+      />
+    );
+  }
+  if (mergeQuery.data && !isMergeDeclined) {
+    return (
+      <MergePrompt
+        session={query.data}
+        guestName={mergeQuery.data.displayName}
+        mergeToken={mergeToken}
+        onDecline={() => setIsMergeDeclined(true)}
       />
     );
   }

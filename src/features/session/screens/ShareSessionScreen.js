@@ -10,14 +10,15 @@ import { IconTile } from '../../../components/IconTile';
 import { ListRow } from '../../../components/ListRow';
 import { Screen } from '../../../components/Screen';
 import { ScreenFooter } from '../../../components/ScreenFooter';
+import { ScreenHeader } from '../../../components/ScreenHeader';
 import { Text } from '../../../components/Text';
 import { spacing } from '../../../theme/theme';
 import { InvitationCard } from '../components/create/InvitationCard';
 import { StepHeader } from '../components/create/StepHeader';
-import { SessionLoader } from '../components/SessionLoader';
+import { createSessionScreen } from '../createSessionScreen';
 import { useSessionLink } from '../useSessionLink';
 
-function ShareStep({ session, onDone }) {
+function ShareStep({ session, navigation, route }) {
   const { shareLink, copyLink } = useSessionLink(session);
   const openShareSheet = useEffectEvent(shareLink);
   useEffect(() => {
@@ -26,7 +27,11 @@ function ShareStep({ session, onDone }) {
 
   return (
     <Screen>
-      <StepHeader title={session.sport} stepNumber={3} />
+      {route.params.isRepeat ? (
+        <ScreenHeader title={session.sport} subtitle="The group is invited again" />
+      ) : (
+        <StepHeader title={session.sport} stepNumber={3} />
+      )}
       <FormScrollView>
         <View style={styles.introduction}>
           <Text role="heading" variant="headline">
@@ -54,23 +59,17 @@ function ShareStep({ session, onDone }) {
             label="Share link"
             onPress={shareLink}
           />
-          <Button label="See the votes" onPress={onDone} />
+          <Button
+            label="See the votes"
+            onPress={() => navigation.replace('Session', { sessionId: session.id })}
+          />
         </ButtonRow>
       </ScreenFooter>
     </Screen>
   );
 }
 
-export function ShareSessionScreen({ navigation, route }) {
-  const { sessionId } = route.params;
-  return (
-    <SessionLoader sessionId={sessionId}>
-      {session => (
-        <ShareStep session={session} onDone={() => navigation.replace('Session', { sessionId })} />
-      )}
-    </SessionLoader>
-  );
-}
+export const ShareSessionScreen = createSessionScreen(ShareStep);
 
 const styles = StyleSheet.create({
   introduction: { gap: spacing.xs, paddingVertical: spacing.sm },

@@ -1,19 +1,18 @@
-import { useState } from 'react';
 import { useSelector } from 'react-redux';
 
 import { Button } from '../../../components/Button';
 import { ConfirmSheet } from '../../../components/ConfirmSheet';
 import { PermissionSheet } from '../../../components/PermissionSheet';
 import { useActionAfterClose } from '../../../components/useActionAfterClose';
+import { useSheets } from '../../../components/useSheets';
 import { useAddToCalendarMutation } from '../ticketQueries';
 import { selectCalendarStart } from '../ticketSlice';
 
 export function AddToCalendarButton({ session }) {
-  const [openSheet, setOpenSheet] = useState(null);
-  const closeSheet = () => setOpenSheet(null);
+  const { openSheet, closeSheet, getSheetProps } = useSheets();
   const { closeThenRun, handleHidden } = useActionAfterClose(closeSheet);
   const addMutation = useAddToCalendarMutation(session, {
-    onPermissionDenied: () => setOpenSheet('permission'),
+    onPermissionDenied: () => openSheet('permission'),
   });
   const isAdded = useSelector(
     state => selectCalendarStart(state, session.id) === session.calendarEvent.start,
@@ -25,22 +24,20 @@ export function AddToCalendarButton({ session }) {
         icon="calendar-plus"
         label="Add to calendar"
         isLoading={addMutation.isPending}
-        onPress={() => (isAdded ? setOpenSheet('duplicate') : addMutation.mutate())}
+        onPress={() => (isAdded ? openSheet('duplicate') : addMutation.mutate())}
       />
       <ConfirmSheet
-        isVisible={openSheet === 'duplicate'}
+        {...getSheetProps('duplicate')}
         title="Already in your calendar"
         message="You added this ticket before. Adding it again makes a second event."
         confirmLabel="Add again"
         onConfirm={() => closeThenRun(addMutation.mutate)}
-        onClose={closeSheet}
         onHidden={handleHidden}
       />
       <PermissionSheet
-        isVisible={openSheet === 'permission'}
+        {...getSheetProps('permission')}
         title="Calendar access is off"
         message="Allow calendar access in Settings to add this ticket."
-        onClose={closeSheet}
       />
     </>
   );

@@ -9,7 +9,7 @@ import { ScreenFooter } from '../../../components/ScreenFooter';
 import { ScreenHeader } from '../../../components/ScreenHeader';
 import { spacing } from '../../../theme/theme';
 import { createStylesHook } from '../../../theme/ThemeContext';
-import { SessionLoader } from '../../session/components/SessionLoader';
+import { createSessionScreen } from '../../session/createSessionScreen';
 import { hasTicket, isOpen } from '../../session/sessionRules';
 import { AddToCalendarButton } from '../components/AddToCalendarButton';
 import { SlideIn } from '../components/SlideIn';
@@ -53,18 +53,16 @@ function TicketContent({ session }) {
   );
 }
 
-export function TicketScreen({ route }) {
+function TicketPage({ session }) {
   return (
-    <SessionLoader sessionId={route.params.sessionId}>
-      {session => (
-        <Screen>
-          <ScreenHeader title="Ticket" />
-          <TicketContent session={session} />
-        </Screen>
-      )}
-    </SessionLoader>
+    <Screen>
+      <ScreenHeader title="Ticket" />
+      <TicketContent session={session} />
+    </Screen>
   );
 }
+
+export const TicketScreen = createSessionScreen(TicketPage);
 
 const useStyles = createStylesHook(colors => ({
   captureArea: { padding: spacing.gutter, backgroundColor: colors.background },

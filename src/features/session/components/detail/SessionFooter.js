@@ -1,11 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 
 import { ActionBar } from '../../../../components/ActionBar';
+import { useSheets } from '../../../../components/useSheets';
 import { useTimeFormat } from '../../../../utils/useTimeFormat';
 import { CloseVoteBar } from '../../../restaurant/components/CloseVoteBar';
 import { CloseVoteSheet } from '../../../restaurant/components/CloseVoteSheet';
-import { getFutureSlots, getLockedSlot, isOrganiser } from '../../sessionRules';
+import { useRepeatAction } from '../../organiserQueries';
+import { getFutureSlots, getLockedSlot, isOpen, isOrganiser } from '../../sessionRules';
 import { getLeaders } from '../../votes';
 import { LockSheet } from '../slots/LockSheet';
 
@@ -39,8 +40,8 @@ function LockBar({ session, onLock, onAddSlots }) {
 export function SessionFooter({ session }) {
   const navigation = useNavigation();
   const { formatWeekdayAndTime } = useTimeFormat();
-  const [openSheet, setOpenSheet] = useState(null);
-  const closeSheet = () => setOpenSheet(null);
+  const { openSheet, getSheetProps } = useSheets();
+  const repeatAction = useRepeatAction(session);
   const openScreen = routeName => navigation.navigate(routeName, { sessionId: session.id });
 
   return (
@@ -48,12 +49,12 @@ export function SessionFooter({ session }) {
       {isOrganiser(session) && session.status === 'voting' && (
         <LockBar
           session={session}
-          onLock={() => setOpenSheet('lock')}
+          onLock={() => openSheet('lock')}
           onAddSlots={() => openScreen('EditSlots')}
         />
       )}
       {isOrganiser(session) && session.isRestaurantPending && (
-        <CloseVoteBar session={session} onPress={() => setOpenSheet('closeVote')} />
+        <CloseVoteBar session={session} onPress={() => openSheet('closeVote')} />
       )}
       {session.status === 'finalised' && (
         <ActionBar
@@ -64,11 +65,13 @@ export function SessionFooter({ session }) {
           onPress={() => openScreen('Ticket')}
         />
       )}
-      <LockSheet session={session} isVisible={openSheet === 'lock'} onClose={closeSheet} />
+      {isOrganiser(session) && !isOpen(session) && (
+        <ActionBar caption="Same group" value="Play again" {...repeatAction} />
+      )}
+      <LockSheet session={session} {...getSheetProps('lock')} />
       <CloseVoteSheet
         session={session}
-        isVisible={openSheet === 'closeVote'}
-        onClose={closeSheet}
+        {...getSheetProps('closeVote')}
         onFinalised={() => openScreen('Ticket')}
       />
     </>

@@ -5,23 +5,32 @@ import { spacing } from '../../../../theme/theme';
 import { formatCount, isolateDirection, joinDetails } from '../../../../utils/text';
 import { useTimeFormat } from '../../../../utils/useTimeFormat';
 import { formatDay, isInOtherTimeZone } from '../../../../utils/wallTime';
-import { countVoters, getLockedSlot, getPlayers, isOpen, isOrganiser } from '../../sessionRules';
+import {
+  formatPlayerCount,
+  getLockedSlot,
+  getPlayers,
+  hasAnswered,
+  isOpen,
+  isOrganiser,
+} from '../../sessionRules';
 import { StatusBadge } from '../StatusBadge';
 
 export function SessionHeading({ session }) {
   const { formatTimeRange } = useTimeFormat();
   const slot = getLockedSlot(session);
-  const voterCount = countVoters(session);
+  const answerCount = session.participants.filter(participant =>
+    hasAnswered(session, participant),
+  ).length;
   const details = slot
     ? [
         formatDay(slot.localStart),
         formatTimeRange(slot),
         isInOtherTimeZone(slot) && session.timeZoneLabel,
-        isOpen(session) && `${getPlayers(session).length} going`,
+        isOpen(session) && formatPlayerCount(getPlayers(session).length, session.maxPlayers),
       ]
     : [
         `Organised by ${isOrganiser(session) ? 'you' : isolateDirection(session.organiserName)}`,
-        voterCount > 0 && formatCount(voterCount, 'has answered', 'have answered'),
+        answerCount > 0 && formatCount(answerCount, 'has answered', 'have answered'),
       ];
 
   return (

@@ -1,41 +1,37 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 
 import { ActionSheet } from '../../../../components/ActionSheet';
 import { IconButton } from '../../../../components/IconButton';
+import { useSheets } from '../../../../components/useSheets';
+import { ReportSheet } from '../../../profile/components/ReportSheet';
 import { isOpen, isOrganiser } from '../../sessionRules';
 import { useSessionLink } from '../../useSessionLink';
-import { CancelSessionSheet } from './CancelSessionSheet';
 import { LeaveSessionSheet } from './LeaveSessionSheet';
+import { OrganiserSheets, useOrganiserActions } from './OrganiserActions';
 
 /** The share and menu buttons of the top bar, with the sheets that the menu opens. */
 export function SessionMenu({ session }) {
   const navigation = useNavigation();
   const { shareLink, copyLink } = useSessionLink(session);
-  const [openSheet, setOpenSheet] = useState(null);
-  const closeSheet = () => setOpenSheet(null);
-  const canManage = isOrganiser(session) && isOpen(session);
-
-  const actions = [
-    { label: 'Copy link', icon: 'content-copy', onPress: copyLink },
-    canManage &&
-      session.status === 'voting' && {
-        label: 'Edit times',
-        icon: 'clock-edit-outline',
-        onPress: () => navigation.navigate('EditSlots', { sessionId: session.id }),
-      },
-    canManage && {
-      label: 'Cancel session',
-      icon: 'calendar-remove-outline',
-      isDestructive: true,
-      onPress: () => setOpenSheet('cancel'),
-    },
-    !isOrganiser(session) && {
+  const { openSheet, getSheetProps } = useSheets();
+  const organiserActions = useOrganiserActions(session, openSheet);
+  const memberActions = [
+    { label: 'Report session', icon: 'flag-outline', onPress: () => openSheet('report') },
+    {
       label: 'Leave session',
       icon: 'exit-to-app',
       isDestructive: true,
-      onPress: () => setOpenSheet('leave'),
+      onPress: () => openSheet('leave'),
     },
+  ];
+  const actions = [
+    {
+      label: 'See the group',
+      icon: 'account-multiple-outline',
+      onPress: () => navigation.navigate('Participants', { sessionId: session.id }),
+    },
+    { label: 'Copy link', icon: 'content-copy', onPress: copyLink },
+    ...(isOrganiser(session) ? organiserActions : memberActions),
   ];
 
   return (
@@ -52,20 +48,12 @@ export function SessionMenu({ session }) {
         variant="onColor"
         icon="dots-horizontal"
         label="More"
-        onPress={() => setOpenSheet('menu')}
+        onPress={() => openSheet('menu')}
       />
-      <ActionSheet
-        isVisible={openSheet === 'menu'}
-        title={session.sport}
-        actions={actions}
-        onClose={closeSheet}
-      />
-      <CancelSessionSheet
-        session={session}
-        isVisible={openSheet === 'cancel'}
-        onClose={closeSheet}
-      />
-      <LeaveSessionSheet session={session} isVisible={openSheet === 'leave'} onClose={closeSheet} />
+      <ActionSheet title={session.sport} actions={actions} {...getSheetProps('menu')} />
+      <OrganiserSheets session={session} getSheetProps={getSheetProps} />
+      <ReportSheet target={{ type: 'session', id: session.id }} {...getSheetProps('report')} />
+      <LeaveSessionSheet session={session} {...getSheetProps('leave')} />
     </>
   );
 }

@@ -12,17 +12,16 @@ export function SessionShortcuts({ session }) {
   const styles = useStyles();
   const navigation = useNavigation();
   const shortcuts = [
-    { label: 'Group', icon: 'account-multiple-outline', routeName: 'Participants' },
-    hasTicket(session) && {
-      label: 'Ticket',
-      icon: 'ticket-confirmation-outline',
-      routeName: 'Ticket',
-    },
+    { label: 'Chat', icon: 'message-text-outline', routeName: 'Chat' },
+    { label: 'Memories', icon: 'image-multiple-outline', routeName: 'Memories' },
+    hasTicket(session)
+      ? { label: 'Ticket', icon: 'ticket-confirmation-outline', routeName: 'Ticket' }
+      : { label: 'Group', icon: 'account-multiple-outline', routeName: 'Participants' },
   ];
 
   return (
     <View style={styles.row}>
-      {shortcuts.filter(Boolean).map(({ label, icon, routeName }) => (
+      {shortcuts.map(({ label, icon, routeName }) => (
         <Touchable
           key={label}
           aria-label={label}

@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 import { Card } from '../../../../components/Card';
 import { Text } from '../../../../components/Text';
 import { radii, shadows, spacing } from '../../../../theme/theme';
-import { formatCount } from '../../../../utils/text';
 import { DirectionsButton } from '../../../place/components/DirectionsButton';
 import { PinnedMap } from '../../../place/components/PinnedMap';
 
@@ -19,8 +18,7 @@ export function SpotCard({ session, children }) {
             {spotName}
           </Text>
           <Text variant="small" color="textSecondary">
-            {session.visibility === 'public' ? 'Public' : 'Private'} ·{' '}
-            {formatCount(session.participants.length, 'person', 'people')}
+            {session.note || `${session.visibility === 'public' ? 'Public' : 'Private'} session`}
           </Text>
         </View>
         <DirectionsButton name={spotName} lat={spotLat} lon={spotLon} />

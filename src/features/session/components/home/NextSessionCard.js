@@ -10,6 +10,7 @@ import { isolateDirection, joinDetails } from '../../../../utils/text';
 import { useTimeFormat } from '../../../../utils/useTimeFormat';
 import { formatCountdown, isInOtherTimeZone } from '../../../../utils/wallTime';
 import { useSessionRoom } from '../../sessionEvents';
+import { formatPlayerCount } from '../../sessionRules';
 import { StatusBadge } from '../StatusBadge';
 
 export function NextSessionCard({ summary, onPress }) {
@@ -47,7 +48,7 @@ export function NextSessionCard({ summary, onPress }) {
             ringColor={getSportStyle(summary.sport).color}
             size={28}
           />
-          <Text color="onColor">{summary.playerCount} going</Text>
+          <Text color="onColor">{formatPlayerCount(summary.playerCount, summary.maxPlayers)}</Text>
         </View>
       </SportSurface>
     </Touchable>

@@ -10,22 +10,28 @@ import { formatCount, joinDetails } from '../../../../utils/text';
 import { useTimeFormat } from '../../../../utils/useTimeFormat';
 import { isInOtherTimeZone } from '../../../../utils/wallTime';
 import { useSessionRoom } from '../../sessionEvents';
+import { formatPlayerCount, isOpen } from '../../sessionRules';
 import { StatusBadge } from '../StatusBadge';
 
-/** Returns what the viewer has to do next, or null. */
+/** Returns the text that needs the viewer's attention, if there is any. */
 function getPrompt(summary) {
-  if (summary.status !== 'voting') {
+  if (!isOpen(summary)) {
     return null;
+  }
+  if (summary.lockedSlot) {
+    return { unanswered: 'Can you make it?', waitlisted: "You're on the waitlist" }[
+      summary.attendance
+    ];
   }
   if (summary.futureSlotCount === 0) {
     return summary.isOrganiser ? 'Offer new times' : null;
   }
-  return summary.hasVoted ? null : 'Your vote is missing';
+  return summary.hasVoted || summary.attendance === 'declined' ? null : 'Your vote is missing';
 }
 
-function describePlayers({ status, playerCount }) {
-  const suffixes = { voting: 'in the group', cancelled: 'in the group', done: 'played' };
-  return `${playerCount} ${suffixes[status] ?? 'going'}`;
+function describePlayers({ status, playerCount, maxPlayers }) {
+  const suffix = { voting: 'in the group', cancelled: 'in the group', done: 'played' }[status];
+  return suffix ? `${playerCount} ${suffix}` : formatPlayerCount(playerCount, maxPlayers);
 }
 
 export function SessionCard({ summary, onPress }) {

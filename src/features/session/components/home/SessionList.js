@@ -19,7 +19,7 @@ export function SessionList({ upcomingQuery, pastQuery }) {
   const [isPastSelected, setIsPastSelected] = useState(false);
   const query = isPastSelected ? pastQuery : upcomingQuery;
   const refreshControl = usePullToRefresh(query);
-  const nextSession = upcomingQuery.data.find(summary => summary.lockedSlot);
+  const nextSession = upcomingQuery.data.find(summary => summary.attendance === 'confirmed');
   const openSession = summary => navigation.navigate('Session', { sessionId: summary.id });
   const emptyMessage = isPastSelected
     ? "Sessions you've played will show up here."

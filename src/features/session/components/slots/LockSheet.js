@@ -9,6 +9,7 @@ import { useTimeFormat } from '../../../../utils/useTimeFormat';
 import { useLockSessionMutation } from '../../sessionQueries';
 import { getFutureSlots } from '../../sessionRules';
 import { getLeaders } from '../../votes';
+import { LockPreview } from './LockPreview';
 import { SlotCard } from './SlotCard';
 
 function LockForm({ session, onClose }) {
@@ -17,6 +18,7 @@ function LockForm({ session, onClose }) {
   const slots = getFutureSlots(session);
   // The selection is fixed on opening, so a live vote cannot change what the button locks.
   const [selectedId, setSelectedId] = useState(getLeaders(slots)[0]?.id);
+  const [addsOwnVote, setAddsOwnVote] = useState(false);
   const selectedSlot = slots.find(slot => slot.id === selectedId && slot.voteCount > 0);
 
   return (
@@ -35,7 +37,9 @@ function LockForm({ session, onClose }) {
             }
             disabled={!selectedSlot}
             isLoading={lockMutation.isPending}
-            onPress={() => lockMutation.mutate(selectedId, { onSuccess: onClose })}
+            onPress={() =>
+              lockMutation.mutate({ slotId: selectedId, addsOwnVote }, { onSuccess: onClose })
+            }
           />
         </ButtonRow>
       }
@@ -51,6 +55,14 @@ function LockForm({ session, onClose }) {
           onPress={() => setSelectedId(slot.id)}
         />
       ))}
+      {selectedSlot && (
+        <LockPreview
+          session={session}
+          slot={selectedSlot}
+          addsOwnVote={addsOwnVote}
+          onAddsOwnVoteChange={setAddsOwnVote}
+        />
+      )}
     </SheetContent>
   );
 }

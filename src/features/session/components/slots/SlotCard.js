@@ -13,6 +13,13 @@ import { getVoters } from '../../votes';
 import { DateLabel } from './DateLabel';
 import { VoteBar } from './VoteBar';
 
+function formatVoteCount(voteCount, maxPlayers) {
+  if (voteCount === 0) {
+    return 'No votes yet';
+  }
+  return maxPlayers ? `${voteCount} of ${maxPlayers}` : formatCount(voteCount, 'vote');
+}
+
 export function SlotCard({
   session,
   slot,
@@ -24,9 +31,12 @@ export function SlotCard({
   const { colors } = useTheme();
   const timeRange = useTimeFormat().formatTimeRange(slot);
   const voters = getVoters(session, slot);
+  const voterNames =
+    session.viewerParticipantId && formatNames(voters.map(voter => voter.displayName));
+  const isFull = slot.voteCount >= (session.maxPlayers ?? Infinity);
   const voteSummary = joinDetails(
-    slot.voteCount === 0 ? 'No votes yet' : formatCount(slot.voteCount, 'vote'),
-    session.viewerParticipantId && formatNames(voters.map(voter => voter.displayName)),
+    formatVoteCount(slot.voteCount, session.maxPlayers),
+    isFull ? 'enough to play' : voterNames,
   );
 
   return (
@@ -49,8 +59,13 @@ export function SlotCard({
             size={22}
           />
         </View>
-        <VoteBar fraction={slot.voteCount / session.participants.length} />
-        <Text variant="small" color="textSecondary" numberOfLines={1}>
+        <VoteBar fraction={slot.voteCount / (session.maxPlayers ?? session.participants.length)} />
+        <Text
+          variant="small"
+          weight={isFull ? 'semiBold' : 'regular'}
+          color={isFull ? 'success' : 'textSecondary'}
+          numberOfLines={1}
+        >
           {voteSummary}
         </Text>
       </View>

@@ -20,11 +20,15 @@ export function SlotEditor({
   savedSlots = [],
   localNow,
   defaultDurationMin,
+  canRemove = true,
   onChange,
 }) {
   const { DateTimePicker } = useServices();
   const today = getDay(localNow);
-  const [selectedDay, setSelectedDay] = useState(addCalendarDays(today, 1));
+  const firstDay = getDay(slots[0]?.localStart ?? '');
+  const [selectedDay, setSelectedDay] = useState(
+    firstDay >= today ? firstDay : addCalendarDays(today, 1),
+  );
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const [slotInEdit, setSlotInEdit] = useState(null);
   const allSlots = [...savedSlots, ...slots];
@@ -85,7 +89,7 @@ export function SlotEditor({
               slot={slot}
               error={errorCodes[index] && getCodeMessage(errorCodes[index])}
               onEditDuration={() => setSlotInEdit(slot)}
-              onRemove={() => toggleSlot(slot.localStart)}
+              onRemove={canRemove ? () => toggleSlot(slot.localStart) : undefined}
             />
           ))}
         </SlotRowGroup>

@@ -1,0 +1,64 @@
+import { useState } from 'react';
+
+import { getErrorMessage } from '../../../api/errorMessages';
+import { Button } from '../../../components/Button';
+import { ErrorText } from '../../../components/ErrorText';
+import { FormScrollView } from '../../../components/FormScrollView';
+import { Screen } from '../../../components/Screen';
+import { ScreenFooter } from '../../../components/ScreenFooter';
+import { ScreenHeader } from '../../../components/ScreenHeader';
+import { SectionHeader } from '../../../components/SectionHeader';
+import { TextField } from '../../../components/TextField';
+import { SpotField } from '../../place/components/SpotField';
+import { MaxPlayersField } from '../components/create/MaxPlayersField';
+import { createSessionScreen } from '../createSessionScreen';
+import { useRecentSpotsQuery, useUpdateSettingsMutation } from '../organiserQueries';
+
+function SettingsForm({ session, navigation }) {
+  const savedSpot = { name: session.spotName, lat: session.spotLat, lon: session.spotLon };
+  const [spot, setSpot] = useState(savedSpot);
+  const [note, setNote] = useState(session.note);
+  const [maxPlayers, setMaxPlayers] = useState(session.maxPlayers);
+  const { data: recentSpots = [savedSpot] } = useRecentSpotsQuery();
+  const mutation = useUpdateSettingsMutation(session.id);
+
+  function saveSettings() {
+    mutation.mutate(
+      { spotName: spot.name, spotLat: spot.lat, spotLon: spot.lon, note, maxPlayers },
+      { onSuccess: () => navigation.goBack() },
+    );
+  }
+
+  return (
+    <Screen>
+      <ScreenHeader title="Edit session" subtitle={session.sport} />
+      <FormScrollView>
+        <SectionHeader title="Where?" />
+        <SpotField spot={spot} recentSpots={recentSpots} onChange={setSpot} />
+        <SectionHeader title="Note" hint="Only the group sees it" />
+        <TextField
+          label="Note"
+          isLabelHidden
+          placeholder="Court 3, bring a light shirt"
+          icon="note-text-outline"
+          enterKeyHint="done"
+          maxLength={200}
+          value={note}
+          onChangeText={setNote}
+        />
+        <MaxPlayersField value={maxPlayers} onChange={setMaxPlayers} />
+      </FormScrollView>
+      <ScreenFooter>
+        <ErrorText message={getErrorMessage(mutation.error)} />
+        <Button
+          label="Save changes"
+          disabled={!spot}
+          isLoading={mutation.isPending}
+          onPress={saveSettings}
+        />
+      </ScreenFooter>
+    </Screen>
+  );
+}
+
+export const EditSessionScreen = createSessionScreen(SettingsForm);
