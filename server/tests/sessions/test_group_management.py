@@ -95,3 +95,13 @@ def test_recent_spots_are_distinct_and_latest_first(organiser):
     spots = organiser.get("/sessions/recent-spots").json()["items"]
 
     assert [spot["name"] for spot in spots] == ["North Park", "City courts"]
+
+
+def test_organiser_learns_who_cannot_be_emailed(organiser, member, guest, session, mail_sender):
+    guest.set_slot_votes(session, "Sam", [0])
+    guest.submit_form(session, "email", email="sam@example.com")
+    guest.post(mail_sender.messages[-1].action_url)
+
+    response = organiser.get(f"/sessions/{session['id']}/unreachable-participants")
+
+    assert response.json()["participantIds"] == [organiser.get_participants(session)["Noor"]["id"]]

@@ -1,3 +1,4 @@
+import { useRef, useState } from 'react';
 import { View } from 'react-native';
 
 import { HorizontalScrollView } from '../../../../components/HorizontalScrollView';
@@ -8,13 +9,24 @@ import { addCalendarDays, formatDay } from '../../../../utils/wallTime';
 import { DateLabel } from './DateLabel';
 
 const DAY_COUNT = 28;
+const LEADING_DAY_COUNT = 2.5;
 
 /** Four weeks from `firstDay`. Each of `markedDays` gets a dot. */
 export function DateStrip({ firstDay, selectedDay, markedDays, onSelect }) {
   const styles = useStyles();
   const days = Array.from({ length: DAY_COUNT }, (_, index) => addCalendarDays(firstDay, index));
+  const scrollRef = useRef(null);
+  const [initialDay] = useState(selectedDay);
+
+  function scrollToInitialDay({ nativeEvent: { layout } }) {
+    scrollRef.current.scrollTo({
+      x: Math.max(0, layout.x - LEADING_DAY_COUNT * layout.width),
+      animated: false,
+    });
+  }
+
   return (
-    <HorizontalScrollView role="radiogroup" aria-label="Day">
+    <HorizontalScrollView ref={scrollRef} role="radiogroup" aria-label="Day">
       {days.map(day => {
         const isSelected = day === selectedDay;
         return (
@@ -24,6 +36,7 @@ export function DateStrip({ firstDay, selectedDay, markedDays, onSelect }) {
             aria-label={formatDay(day, 'EEEE d MMMM')}
             aria-checked={isSelected}
             style={[styles.day, isSelected && styles.selectedDay]}
+            onLayout={day === initialDay ? scrollToInitialDay : undefined}
             onPress={() => onSelect(day)}
           >
             <DateLabel day={day} color={isSelected ? 'onPrimary' : undefined} />
