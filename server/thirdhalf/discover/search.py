@@ -3,7 +3,7 @@
 import unicodedata
 
 import regex
-from sqlalchemy import ColumnElement, and_, func, literal, or_, select, true
+from sqlalchemy import ColumnElement, and_, false, func, literal, or_, select, true
 from sqlalchemy.orm import Session
 
 from thirdhalf.core.pagination import AnyRow
@@ -46,6 +46,8 @@ def find_named_town(db: Session, *, query: str) -> AnyRow | None:
 def build_search_condition(db: Session, *, query: str) -> ColumnElement[bool]:
     """Match if each word of `query` is in the sport or spot name, or names a town near the spot."""
     words = WORD.findall(unicodedata.normalize("NFKC", query))
+    if not words:
+        return false()
     town = find_named_town(db, query=query)
     if town is None:
         return build_text_condition(words)

@@ -1,0 +1,9 @@
+{% extends "information/layout.html" %}
+{% block title %}Check your email{% endblock %}
+{% block content %}
+<section>
+  <h1>Check your email</h1>
+  <p class="secondary">If that address has a Third Half account, a link is on its way. It works for one hour.</p>
+</section>
+<a class="button" href="/delete-account">Use another address</a>
+{% endblock %}
