@@ -13,6 +13,19 @@ export const getHeading = (page, name) => page.getByRole('heading', { name });
 
 export const getSlot = (page, day) => page.getByRole('checkbox', { name: day });
 
+export const openTab = (page, name) => page.getByRole('tab', { name }).click();
+
+export async function openSettings(page) {
+  await openTab(page, 'Profile');
+  await pressButton(page, 'Settings');
+}
+
+export async function signOut(page) {
+  await openSettings(page);
+  await pressButton(page, 'Sign out');
+  await pressButton(page, 'Yes, sign out');
+}
+
 export async function registerAccount(page, displayName) {
   await pressButton(page, 'Create an account');
   await fillField(page, 'Email', generateEmail());

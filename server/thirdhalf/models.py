@@ -1,5 +1,6 @@
 """Registers every table. Foreign keys reference tables by name, so entry points import this."""
 
+from thirdhalf.account_data import models as account_data
 from thirdhalf.auth import models as auth
 from thirdhalf.chat import models as chat
 from thirdhalf.conversations import models as conversations
@@ -14,6 +15,7 @@ from thirdhalf.sessions import models as sessions
 from thirdhalf.users import models as users
 
 __all__ = [
+    "account_data",
     "auth",
     "chat",
     "conversations",

@@ -32,3 +32,8 @@ def schedule_session(organiser, local_start, *, members=(), **overrides):
 def complete_sessions_at(clock, now):
     clock.move_to(now)
     complete_ended_sessions()
+
+
+def create_report(user, target_type, target_id):
+    body = {"targetType": target_type, "targetId": str(target_id), "reason": "spam"}
+    return user.post("/reports", json=body)

@@ -1,54 +1,43 @@
-import { yupResolver } from '@hookform/resolvers/yup';
-import { useController, useForm } from 'react-hook-form';
+import { useController } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
-import { object, string } from 'yup';
 
-import { getErrorMessage } from '../../../api/errorMessages';
-import { BrandMark } from '../../../components/BrandMark';
 import { Button } from '../../../components/Button';
 import { ErrorText } from '../../../components/ErrorText';
 import { FormScrollView } from '../../../components/FormScrollView';
-import { FormTextField } from '../../../components/FormTextField';
 import { Screen } from '../../../components/Screen';
 import { ScreenFooter } from '../../../components/ScreenFooter';
 import { Text } from '../../../components/Text';
 import { spacing } from '../../../theme/theme';
+import { useTheme } from '../../../theme/ThemeContext';
 import { useSignOutMutation } from '../../auth/authQueries';
+import { DisplayNameField } from '../components/DisplayNameField';
+import { PhotoField } from '../components/PhotoField';
+import { TermsNotice } from '../components/TermsNotice';
 import { WeeklyGoalField } from '../components/WeeklyGoalField';
-import { useAccountQuery, useUpdateAccountMutation } from '../profileQueries';
+import { useProfileForm } from '../useProfileForm';
 
-const profileSchema = object({ displayName: string().trim().min(2, 'Use at least 2 characters.') });
+// The footer, with the terms, stays above the keyboard.
+const KEYBOARD_CLEARANCE = 140;
 
 export function ProfileSetupScreen() {
-  const { data: account } = useAccountQuery();
-  const updateMutation = useUpdateAccountMutation();
+  const { colors } = useTheme();
+  const form = useProfileForm({ extraChanges: { termsAccepted: true } });
+  const { field: weeklyGoal } = useController({ control: form.control, name: 'weeklyGoal' });
   const signOutMutation = useSignOutMutation();
-  const { control, handleSubmit } = useForm({
-    defaultValues: { displayName: '', weeklyGoal: account.weeklyGoal },
-    resolver: yupResolver(profileSchema),
-  });
-  const { field: weeklyGoal } = useController({ control, name: 'weeklyGoal' });
 
   return (
     <Screen>
-      <FormScrollView contentStyle={styles.content}>
-        <BrandMark size={56} />
+      <FormScrollView keyboardClearance={KEYBOARD_CLEARANCE} contentStyle={styles.content}>
         <View style={styles.introduction}>
-          <Text role="heading" variant="headline">
+          <Text role="heading" variant="headline" align="center">
             Welcome to the team
           </Text>
-          <Text color="textSecondary">Friends see your name next to your votes.</Text>
+          <Text color="textSecondary" align="center">
+            Friends see your name next to your votes.
+          </Text>
         </View>
-        <FormTextField
-          control={control}
-          name="displayName"
-          label="Your name"
-          placeholder="What do friends call you?"
-          autoCapitalize="words"
-          autoComplete="given-name"
-          enterKeyHint="done"
-          maxLength={30}
-        />
+        <PhotoField photo={form.photo} />
+        <DisplayNameField control={form.control} />
         <WeeklyGoalField value={weeklyGoal.value} onChange={weeklyGoal.onChange} />
         <Button
           variant="link"
@@ -56,12 +45,14 @@ export function ProfileSetupScreen() {
           onPress={() => signOutMutation.mutate()}
         />
       </FormScrollView>
-      <ScreenFooter>
-        <ErrorText message={getErrorMessage(updateMutation.error)} />
+      <ScreenFooter style={{ backgroundColor: colors.background }}>
+        <ErrorText message={form.errorMessage} />
+        <TermsNotice />
         <Button
           label="Let's play"
-          isLoading={updateMutation.isPending}
-          onPress={handleSubmit(profile => updateMutation.mutate(profile))}
+          disabled={!form.canSave}
+          isLoading={form.isSaving}
+          onPress={form.save}
         />
       </ScreenFooter>
     </Screen>

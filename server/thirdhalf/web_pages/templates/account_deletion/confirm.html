@@ -3,7 +3,7 @@
 {% block content %}
 <section>
   <h1>Delete your account?</h1>
-  <p class="secondary">This deletes the account of <b>{{ email }}</b>. It can't be undone.</p>
+  <p class="secondary">This deletes the account {% if user.display_name %}“<bdi>{{ user.display_name }}</bdi>” {% endif %}of <b>{{ user.email }}</b>. It can't be undone.</p>
 </section>
 {% include "account_deletion/consequences.html" %}
 <form method="post" action="/delete-account/confirm">

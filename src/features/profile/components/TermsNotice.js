@@ -1,0 +1,30 @@
+import { StyleSheet } from 'react-native';
+
+import { Text } from '../../../components/Text';
+import { useWebPages } from '../../settings/useWebPages';
+
+function InlineLink(textProps) {
+  return (
+    <Text
+      role="link"
+      variant="small"
+      weight="semiBold"
+      color="accent"
+      style={styles.link}
+      {...textProps}
+    />
+  );
+}
+
+export function TermsNotice() {
+  const { openServerPage } = useWebPages();
+  return (
+    <Text variant="small" color="textSecondary" align="center">
+      By continuing you accept the{' '}
+      <InlineLink onPress={() => openServerPage('/terms')}>Terms of use</InlineLink> and the{' '}
+      <InlineLink onPress={() => openServerPage('/privacy')}>Privacy policy</InlineLink>.
+    </Text>
+  );
+}
+
+const styles = StyleSheet.create({ link: { textDecorationLine: 'underline' } });
