@@ -4,7 +4,7 @@ import { useIsOffline } from '../services/connectivity';
 import { Button } from './Button';
 import { EmptyState } from './EmptyState';
 
-const OFFLINE_MESSAGE = "You're offline. This will load as soon as you're back.";
+const OFFLINE_MESSAGE = "You're offline. It will load when you're back.";
 
 /** Shows why `query` failed and offers to refetch it. */
 export function ErrorState({ title, query, onRetry = query.refetch }) {

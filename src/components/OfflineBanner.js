@@ -7,7 +7,10 @@ import { Icon } from './Icon';
 import { Text } from './Text';
 
 /** Renders nothing while the app is online. */
-export function OfflineBanner({ message = "You're offline. Showing what's saved.", style }) {
+export function OfflineBanner({
+  message = "You're offline. We'll catch up when you're back.",
+  style,
+}) {
   const styles = useStyles();
   if (!useIsOffline()) {
     return null;

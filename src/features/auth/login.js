@@ -6,6 +6,8 @@ import { selectUserId, signedIn, signedOut } from './authSlice';
 export function startLogin({ token, user }) {
   return async (dispatch, getState, { services, queryClient, queryPersistence }) => {
     await services.secureStorage.setToken(token);
+    // A response to the previous account can have arrived after its sign-out.
+    queryClient.removeQueries({ type: 'inactive' });
     await queryPersistence.start(user.id);
     setApiToken(token);
     queryClient.setQueryData(getAccountKey(user.id), user);

@@ -42,9 +42,9 @@ function waitForCurrentFetch(queryClient, queryKey) {
 }
 
 /** A response in flight can predate the update and overwrite it, so it is applied again after. */
-async function updateMessages(queryClient, conversationId, updateItems) {
+async function updateMessages(queryClient, conversationId, getItems) {
   const queryKey = getMessagesKey(conversationId);
-  const updatePage = (page, index) => ({ ...page, items: updateItems(page.items, index) });
+  const updatePage = (page, index) => ({ ...page, items: getItems(page, index) });
   updatePages(queryClient, queryKey, updatePage);
   if (queryClient.isFetching({ queryKey })) {
     await waitForCurrentFetch(queryClient, queryKey);
@@ -52,27 +52,50 @@ async function updateMessages(queryClient, conversationId, updateItems) {
   }
 }
 
-/** A message arrives as a response and as an event, and events can overtake each other. */
-export function insertMessage(queryClient, message) {
-  return updateMessages(queryClient, message.conversationId, (items, pageIndex) =>
-    pageIndex > 0 || items.some(({ id }) => id === message.id)
-      ? items
-      : [message, ...items].sort((first, second) => second.sequence - first.sequence),
+function insertIntoFirstPage({ items, nextCursor }, message) {
+  const isOnOlderPage = nextCursor && message.sequence < items.at(-1).sequence;
+  return isOnOlderPage || items.some(({ id }) => id === message.id)
+    ? items
+    : [message, ...items].sort((first, second) => second.sequence - first.sequence);
+}
+
+/** Returns the first cached page of messages, or undefined. */
+export function getNewestMessages(queryClient, conversationId) {
+  return queryClient.getQueryData(getMessagesKey(conversationId))?.pages[0].items;
+}
+
+/** A message arrives as a response and as an event. Events can be reordered or lost. */
+export async function insertMessage(queryClient, message) {
+  const { conversationId, sequence } = message;
+  const cachedMessages = getNewestMessages(queryClient, conversationId);
+  const hasGap = !cachedMessages || sequence > (cachedMessages[0]?.sequence ?? 0) + 1;
+  await updateMessages(queryClient, conversationId, (page, index) =>
+    index === 0 ? insertIntoFirstPage(page, message) : page.items,
   );
+  if (hasGap) {
+    await refreshMessages(queryClient, conversationId);
+  }
 }
 
 export function markMessageDeleted(queryClient, { id, conversationId }) {
   const changes = { deleted: true, body: null, mediaUrl: null, thumbnailUrl: null };
-  return updateMessages(queryClient, conversationId, items =>
-    items.map(item => (item.id === id ? { ...item, ...changes } : item)),
+  return updateMessages(queryClient, conversationId, page =>
+    page.items.map(item => (item.id === id ? { ...item, ...changes } : item)),
   );
 }
 
-/** Refetches with a request that starts after this call. */
-export async function refreshMessages(queryClient, conversationId) {
-  const queryKey = getMessagesKey(conversationId);
+/** Refetches with a request that starts after this call. Concurrent calls share that request. */
+async function refreshQuery(queryClient, queryKey) {
   await waitForCurrentFetch(queryClient, queryKey);
-  await queryClient.invalidateQueries({ queryKey });
+  await queryClient.invalidateQueries({ queryKey }, { cancelRefetch: false });
+}
+
+export function refreshConversationList(queryClient) {
+  return refreshQuery(queryClient, CONVERSATION_LIST_KEY);
+}
+
+export function refreshMessages(queryClient, conversationId) {
+  return refreshQuery(queryClient, getMessagesKey(conversationId));
 }
 
 export function dropConversation(queryClient, conversationId) {

@@ -4,10 +4,10 @@ import { useEffect } from 'react';
 import { keepFirstPage } from '../../api/pagination';
 import { useRealtimeEvent, useRealtimeRoom } from '../../services/RealtimeContext';
 import {
-  CONVERSATION_LIST_KEY,
   getMessagesKey,
   insertMessage,
   markMessageDeleted,
+  refreshConversationList,
   refreshMessages,
 } from './chatCache';
 
@@ -16,9 +16,9 @@ export function useChatEvents() {
   const queryClient = useQueryClient();
   useRealtimeEvent('message:new', message => insertMessage(queryClient, message));
   useRealtimeEvent('message:deleted', message => markMessageDeleted(queryClient, message));
-  useRealtimeEvent('conversation:changed', () =>
-    queryClient.invalidateQueries({ queryKey: CONVERSATION_LIST_KEY }),
-  );
+  useRealtimeEvent('conversation:changed', () => refreshConversationList(queryClient));
+  // A message can arrive between the first list request and the first connection.
+  useRealtimeEvent('connect', () => refreshConversationList(queryClient));
 }
 
 /** Keeps the cached messages live while the calling component is mounted. */

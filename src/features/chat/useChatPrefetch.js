@@ -2,7 +2,7 @@ import { noop, useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
 import { useSessionListQuery } from '../session/sessionQueries';
-import { findListedConversation, getMessagesKey } from './chatCache';
+import { findListedConversation, getNewestMessages } from './chatCache';
 import {
   getConversationOptions,
   getMessagesOptions,
@@ -17,7 +17,7 @@ async function prefetchChat(queryClient, conversationId) {
     await queryClient.query({ ...getConversationOptions(conversationId), staleTime: 'static' });
   }
   const lastMessage = listedConversation?.lastMessage;
-  const cachedMessages = queryClient.getQueryData(getMessagesKey(conversationId))?.pages[0].items;
+  const cachedMessages = getNewestMessages(queryClient, conversationId);
   const isLastMessage = ({ id, deleted }) =>
     id === lastMessage.id && deleted === lastMessage.deleted;
   if (!cachedMessages || (lastMessage && !cachedMessages.some(isLastMessage))) {

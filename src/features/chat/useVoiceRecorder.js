@@ -1,4 +1,5 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { AppState } from 'react-native';
 
 import { showFailureToast, showToast } from '../../components/Toast';
 import { useServices } from '../../services/ServicesContext';
@@ -10,13 +11,16 @@ const TIMER_INTERVAL_MS = 200;
 const showRecorderFailure = () =>
   showFailureToast("We couldn't record that", 'Check that no other app is using the microphone.');
 
-/** `mode` is null, `hold` while a finger holds the button, or `handsFree`. */
+/**
+ * `mode` is null, `hold` while a finger holds the button, `handsFree`, or `stopped` while a clip
+ * that the user did not end waits to be sent or discarded.
+ */
 export function useVoiceRecorder({ onRecorded }) {
   const { audio, haptics, permissions } = useServices();
   const [mode, setMode] = useState(null);
   const [elapsedSec, setElapsedSec] = useState(0);
   const [isPermissionDenied, setIsPermissionDenied] = useState(false);
-  // Null while idle. Its `startTime` is null until the permission is granted.
+  // Null while idle. It gets `startTime` once the permission is granted, and `filePromise` on stop.
   const recordingRef = useRef(null);
 
   function resetState() {
@@ -26,7 +30,7 @@ export function useVoiceRecorder({ onRecorded }) {
   }
 
   async function startRecording(initialMode) {
-    const recording = { startTime: null };
+    const recording = {};
     recordingRef.current = recording;
     setMode(initialMode);
     if (!(await permissions.requestPermission('microphone'))) {
@@ -42,60 +46,69 @@ export function useVoiceRecorder({ onRecorded }) {
     }
   }
 
-  /** Resolves to the file, or to undefined if the recorder had not started or has failed. */
+  /** Releases the microphone and keeps the clip. Resolves to its file, if there is one. */
   async function stopRecording() {
-    const hasStarted = Boolean(recordingRef.current?.startTime);
+    const recording = recordingRef.current;
+    if (!recording?.startTime) {
+      resetState();
+      return undefined;
+    }
+    setMode('stopped');
+    recording.filePromise ??= audio.stopRecording().catch(showRecorderFailure);
+    return recording.filePromise;
+  }
+
+  function cancelRecording() {
+    stopRecording();
     resetState();
-    return hasStarted ? audio.stopRecording().catch(showRecorderFailure) : undefined;
   }
 
   async function sendRecording() {
-    const file = await stopRecording();
+    const filePromise = stopRecording();
+    resetState();
+    const file = await filePromise;
     if (file?.durationSec >= MIN_VOICE_DURATION_SEC) {
       onRecorded(file);
     } else if (file) {
-      showToast({
-        icon: 'microphone',
-        title: 'That was too short',
-        message: 'Hold to record, and let go to send.',
-      });
+      const message = 'Hold to record, and let go to send.';
+      showToast({ icon: 'microphone', title: 'That was too short', message });
     }
   }
 
-  const handleTimer = useEffectEvent(() => {
+  const updateRecording = useEffectEvent(appState => {
     const startTime = recordingRef.current?.startTime;
-    const seconds = startTime ? Math.floor((Date.now() - startTime) / 1000) : 0;
-    setElapsedSec(seconds);
-    if (seconds >= MAX_VOICE_DURATION_SEC) {
-      haptics.playLongPress();
-      sendRecording();
+    if (startTime) {
+      const seconds = Math.floor((Date.now() - startTime) / 1000);
+      setElapsedSec(seconds);
+      // Timers do not run in the background, where the clip would exceed the limit.
+      if (seconds >= MAX_VOICE_DURATION_SEC || appState === 'background') {
+        haptics.playLongPress();
+        stopRecording();
+      }
     }
   });
   useEffect(() => {
-    if (mode) {
-      const timer = setInterval(() => handleTimer(), TIMER_INTERVAL_MS);
-      return () => clearInterval(timer);
+    if (mode === 'hold' || mode === 'handsFree') {
+      const timer = setInterval(() => updateRecording(), TIMER_INTERVAL_MS);
+      const subscription = AppState.addEventListener('change', state => updateRecording(state));
+      return () => {
+        clearInterval(timer);
+        subscription.remove();
+      };
     }
   }, [mode]);
 
-  const handleUnmount = useEffectEvent(stopRecording);
-  useEffect(
-    () => () => {
-      handleUnmount();
-    },
-    [],
-  );
+  const handleUnmount = useEffectEvent(cancelRecording);
+  useEffect(() => () => handleUnmount(), []);
 
   return {
     mode,
     elapsedSec,
     isPermissionDenied,
     startRecording,
+    stopRecording,
+    cancelRecording,
     sendRecording,
-    cancelRecording: stopRecording,
-    /** For a hold that the system interrupts, with a call or with the permission prompt. */
-    continueHandsFree: () =>
-      recordingRef.current?.startTime ? setMode('handsFree') : resetState(),
     dismissPermissionDenial: () => setIsPermissionDenied(false),
   };
 }

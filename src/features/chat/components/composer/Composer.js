@@ -34,7 +34,7 @@ export function Composer({ conversationId, onSend }) {
   }
 
   function renderAction() {
-    if (recorder.mode === 'handsFree') {
+    if (recorder.mode === 'handsFree' || recorder.mode === 'stopped') {
       return (
         <Touchable aria-label="Send voice message" onPress={recorder.sendRecording}>
           <ActionCircle icon="send" />

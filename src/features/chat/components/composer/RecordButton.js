@@ -38,7 +38,8 @@ export function RecordButton({ recorder }) {
     if (isReleased) {
       recorder.sendRecording();
     } else {
-      recorder.continueHandsFree();
+      // The system interrupted the hold, with a call or with the permission prompt.
+      recorder.stopRecording();
     }
   }
 

@@ -9,13 +9,19 @@ import { formatMediaTime } from '../../../media/mediaRules';
 import { MAX_VOICE_DURATION_SEC } from '../../useVoiceRecorder';
 
 const COUNTDOWN_SEC = 10;
+const HINTS = { hold: 'Slide to cancel', handsFree: 'Recording', stopped: 'Ready to send' };
+
+function getHint({ mode, elapsedSec }) {
+  const remainingSec = MAX_VOICE_DURATION_SEC - elapsedSec;
+  const isNearLimit = mode !== 'stopped' && remainingSec <= COUNTDOWN_SEC;
+  return isNearLimit ? `Stops in ${remainingSec} s` : HINTS[mode];
+}
 
 /** Covers the composer's input while `recorder` is recording. */
 export function RecordingBar({ recorder }) {
   const styles = useStyles();
   const isHeld = recorder.mode === 'hold';
-  const remainingSec = MAX_VOICE_DURATION_SEC - recorder.elapsedSec;
-  const hint = isHeld ? 'Slide to cancel' : 'Recording';
+  const isStopped = recorder.mode === 'stopped';
 
   return (
     <View style={[StyleSheet.absoluteFill, styles.bar]}>
@@ -27,15 +33,19 @@ export function RecordingBar({ recorder }) {
           onPress={recorder.cancelRecording}
         />
       )}
-      <View style={styles.pill}>
-        <Icon name="record" size={18} color="error" />
+      <View style={[styles.pill, isStopped && styles.stoppedPill]}>
+        <Icon
+          name={isStopped ? 'microphone' : 'record'}
+          size={18}
+          color={isStopped ? 'accent' : 'error'}
+        />
         <Text role="timer" variant="label" maxFontSizeMultiplier={1.3} style={styles.time}>
           {formatMediaTime(recorder.elapsedSec)}
         </Text>
         <View style={styles.hint}>
           {isHeld && <Icon name="chevron-left" color="textSecondary" />}
           <Text color="textSecondary" numberOfLines={1} maxFontSizeMultiplier={1.3}>
-            {remainingSec <= COUNTDOWN_SEC ? `Sends in ${remainingSec} s` : hint}
+            {getHint(recorder)}
           </Text>
         </View>
       </View>
@@ -60,6 +70,7 @@ const useStyles = createStylesHook(colors => ({
     borderRadius: radii.full,
     backgroundColor: colors.errorFill,
   },
+  stoppedPill: { backgroundColor: colors.accentFill },
   time: { fontVariant: ['tabular-nums'] },
   hint: { flex: 1, flexDirection: 'row', alignItems: 'center', justifyContent: 'center' },
 }));

@@ -1,3 +1,4 @@
+import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 
@@ -10,10 +11,18 @@ import { sizes, spacing } from '../../../../theme/theme';
 import { getUploadLabel } from '../../../media/components/UploadOverlay';
 import { selectUploadProgress } from '../../uploadProgressSlice';
 
+// A quick response needs no status line, which would shift the list twice.
+const STATUS_DELAY_MS = 800;
+
 /** The line below a message that is still in the queue. */
 export function DeliveryStatus({ message, onRetry }) {
   const isOffline = useIsOffline();
   const progress = useSelector(state => selectUploadProgress(state, message.id));
+  const [isSlow, setIsSlow] = useState(isOffline);
+  useEffect(() => {
+    const timer = setTimeout(() => setIsSlow(true), STATUS_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, []);
 
   if (message.delivery === 'failed') {
     return (
@@ -29,6 +38,9 @@ export function DeliveryStatus({ message, onRetry }) {
         </Text>
       </Touchable>
     );
+  }
+  if (!isSlow) {
+    return null;
   }
   const isWaiting = isOffline && progress === undefined;
   return (
