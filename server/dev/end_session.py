@@ -1,4 +1,4 @@
-"""Move a locked session into the past and complete it: `python -m dev.end_session SESSION_ID`."""
+"""Complete a locked session as if played today: `python -m dev.end_session SESSION_ID`."""
 
 from datetime import timedelta
 from uuid import UUID

@@ -39,6 +39,16 @@ def test_session_from_sunday_2330_belongs_to_the_week_of_its_start(organiser, cl
     assert get_sports_by_day(progress) == {"2027-01-17": "Padel"}
 
 
+def test_done_session_from_sunday_2330_counts_in_the_week_of_11_january(organiser, clock):
+    schedule_session(organiser, "2027-01-17T23:30:00")
+
+    complete_sessions_at(clock, "2027-01-18T00:00Z")
+
+    # It is still Sunday there, so that week is the current one.
+    progress = get_progress(organiser, "Atlantic/Azores")
+    assert (progress["days"][0]["day"], progress["doneCount"]) == ("2027-01-11", 1)
+
+
 def test_session_from_sunday_2330_does_not_count_in_the_week_of_its_end(organiser, clock):
     schedule_session(organiser, "2027-01-17T23:30:00")
 

@@ -1,4 +1,5 @@
-import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
+import { keepPreviousData, useInfiniteQuery, useQueryClient } from '@tanstack/react-query';
+import { useEffect } from 'react';
 
 import { cursorPaginationOptions } from '../../api/pagination';
 import { usePositionQuery } from '../place/placeQueries';
@@ -6,24 +7,32 @@ import { discoverSessions, listOrganisedSessions } from './discoverApi';
 
 // About 100 m: the server needs no more, and GPS noise does not reload the list.
 const COORDINATE_DECIMAL_COUNT = 3;
-
-const roundCoordinate = degrees => Number(degrees.toFixed(COORDINATE_DECIMAL_COUNT));
+const SEARCH_CACHE_TIME_MS = 60000;
+const DISCOVER_KEY = ['discover'];
 
 /** Lists by distance if the device's position is available, and otherwise by date. */
 export function useDiscoverQuery({ query, sport }) {
+  const queryClient = useQueryClient();
   const { data: position, isPending: isLocating } = usePositionQuery();
-  const params = {
-    query,
-    sport,
-    ...(position && { lat: roundCoordinate(position.lat), lon: roundCoordinate(position.lon) }),
-  };
-  return useInfiniteQuery({
-    queryKey: ['discover', params],
-    queryFn: ({ pageParam }) => discoverSessions({ ...params, cursor: pageParam }),
+  const lat = position?.lat.toFixed(COORDINATE_DECIMAL_COUNT);
+  const lon = position?.lon.toFixed(COORDINATE_DECIMAL_COUNT);
+
+  const sessionsQuery = useInfiniteQuery({
+    // The key omits the position, so that the cached list stays available offline after a move.
+    queryKey: [...DISCOVER_KEY, { query, sport }],
+    queryFn: ({ pageParam }) => discoverSessions({ query, sport, lat, lon, cursor: pageParam }),
     enabled: !isLocating,
     placeholderData: keepPreviousData,
+    ...(query && { gcTime: SEARCH_CACHE_TIME_MS }),
     ...cursorPaginationOptions,
   });
+
+  // Must follow `useInfiniteQuery`, whose own effect installs the `queryFn` with the new position.
+  useEffect(() => {
+    queryClient.invalidateQueries({ queryKey: DISCOVER_KEY });
+  }, [queryClient, lat, lon]);
+
+  return sessionsQuery;
 }
 
 export function useOrganisedSessionsQuery(userId) {

@@ -8,6 +8,7 @@ import { LoadMoreButton } from '../../../components/LoadMoreButton';
 import { Notice } from '../../../components/Notice';
 import { Text } from '../../../components/Text';
 import { TextButton } from '../../../components/TextButton';
+import { useSheets } from '../../../components/useSheets';
 import { useServices } from '../../../services/ServicesContext';
 import { describeSharedSessions } from '../profileText';
 import { useProfileLink } from '../useProfileLink';
@@ -21,14 +22,13 @@ export function ContactSection({ query }) {
   const { haptics } = useServices();
   const { shareLink } = useProfileLink();
   const [selectedContact, setSelectedContact] = useState(null);
-  const [openSheet, setOpenSheet] = useState(null);
-  const closeSheet = () => setOpenSheet(null);
+  const { openSheet, getSheetProps } = useSheets();
   const openChat = contact => navigation.navigate('Chat', { userId: contact.id });
 
   function openMenu(contact) {
     haptics.playLongPress();
     setSelectedContact(contact);
-    setOpenSheet('menu');
+    openSheet('menu');
   }
 
   const menuActions = [
@@ -37,7 +37,7 @@ export function ContactSection({ query }) {
       label: 'Remove contact',
       icon: 'account-minus-outline',
       isDestructive: true,
-      onPress: () => setOpenSheet('remove'),
+      onPress: () => openSheet('remove'),
     },
   ];
 
@@ -77,16 +77,11 @@ export function ContactSection({ query }) {
       {selectedContact && (
         <>
           <ActionSheet
-            isVisible={openSheet === 'menu'}
+            {...getSheetProps('menu')}
             title={selectedContact.displayName}
             actions={menuActions}
-            onClose={closeSheet}
           />
-          <RemoveContactSheet
-            user={selectedContact}
-            isVisible={openSheet === 'remove'}
-            onClose={closeSheet}
-          />
+          <RemoveContactSheet user={selectedContact} {...getSheetProps('remove')} />
         </>
       )}
     </View>

@@ -21,7 +21,7 @@ export function TermsNotice() {
   return (
     <Text variant="small" color="textSecondary" align="center">
       By continuing you accept the{' '}
-      <InlineLink onPress={() => openServerPage('/terms')}>Terms of use</InlineLink> and the{' '}
+      <InlineLink onPress={() => openServerPage('/terms')}>Terms</InlineLink> and{' '}
       <InlineLink onPress={() => openServerPage('/privacy')}>Privacy policy</InlineLink>.
     </Text>
   );

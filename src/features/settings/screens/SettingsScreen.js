@@ -66,7 +66,7 @@ export function SettingsScreen({ navigation }) {
         <SettingsRow
           icon="tray-arrow-down"
           title="Export my data"
-          subtitle="Its links to your photos work for a day"
+          subtitle="Photo and video links last a day"
           isLoading={exportMutation.isPending}
           onPress={() => exportMutation.mutate()}
         />
