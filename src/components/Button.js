@@ -9,6 +9,7 @@ import { Touchable } from './Touchable';
 const VARIANT_COLORS = {
   primary: { fill: 'primary', border: 'primary', content: 'onPrimary' },
   secondary: { fill: 'inset', border: 'border', content: 'text' },
+  contrast: { fill: 'text', border: 'text', content: 'background' },
   destructive: { fill: 'errorFill', border: 'errorFill', content: 'error' },
   link: { fill: 'transparent', border: 'transparent', content: 'accent' },
 };

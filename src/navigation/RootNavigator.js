@@ -5,8 +5,10 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { useSelector } from 'react-redux';
 
+import { SIGNED_OUT_SCREENS } from '../features/auth/authScreens';
 import { selectUserId } from '../features/auth/authSlice';
-import { WelcomeScreen } from '../features/auth/screens/WelcomeScreen';
+import { NotificationSync } from '../features/notification/components/NotificationSync';
+import { useNotificationCleanup } from '../features/notification/localReminders';
 import { useAccountQuery } from '../features/profile/profileQueries';
 import { AccountLoadingScreen } from '../features/profile/screens/AccountLoadingScreen';
 import { ProfileSetupScreen } from '../features/profile/screens/ProfileSetupScreen';
@@ -20,9 +22,18 @@ const Stack = createStackNavigator();
 // A route with other parameters opens as a new screen instead of reusing the current one.
 const getRouteId = ({ params }) => JSON.stringify(params);
 
+function TabsScreen() {
+  return (
+    <>
+      <TabNavigator />
+      <NotificationSync />
+    </>
+  );
+}
+
 function getAvailableScreens({ userId, account }) {
   if (!userId) {
-    return { Welcome: WelcomeScreen };
+    return SIGNED_OUT_SCREENS;
   }
   if (!account) {
     return { AccountLoading: AccountLoadingScreen };
@@ -30,7 +41,7 @@ function getAvailableScreens({ userId, account }) {
   if (!account.displayName) {
     return { ProfileSetup: ProfileSetupScreen };
   }
-  return { Tabs: TabNavigator, ...STACK_SCREENS };
+  return { Tabs: TabsScreen, ...STACK_SCREENS };
 }
 
 export function RootNavigator() {
@@ -40,6 +51,7 @@ export function RootNavigator() {
   const userId = useSelector(selectUserId);
   const { data: account } = useAccountQuery();
   useIncomingLinks();
+  useNotificationCleanup();
 
   const navigationTheme = {
     ...DefaultTheme,

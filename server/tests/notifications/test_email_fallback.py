@@ -1,11 +1,14 @@
 from datetime import timedelta
+from uuid import UUID
 
 import pytest
 
 from tests.support.accounts import update_user
 from thirdhalf.core.clock import get_now
 from thirdhalf.core.database import open_transaction
+from thirdhalf.notifications.creation import create_notifications
 from thirdhalf.notifications.email_fallback import build_unsubscribe_url, list_emailable_user_ids
+from thirdhalf.notifications.models import NotificationKind
 from thirdhalf.sessions.notification_emails import email_unread_notifications
 
 
@@ -69,6 +72,21 @@ def test_removed_member_gets_no_email(collect_mail, organiser, session):
     organiser.remove_participant(session, "Noor")
 
     assert collect_mail() == []
+
+
+@pytest.mark.parametrize("kind", ["rescheduled", "invited", "waitlist_promoted"])
+def test_other_changes_of_plan_are_emailed(collect_mail, member, session, kind):
+    with open_transaction() as db:
+        create_notifications(
+            db,
+            user_ids=[member.user_id],
+            kind=NotificationKind(kind),
+            session_id=UUID(session["id"]),
+            title="Change of plan",
+            body="Padel",
+        )
+
+    assert "Change of plan" in [message.subject for message in collect_mail()]
 
 
 def test_arrival_is_not_emailed(collect_mail, stranger, session):

@@ -1,4 +1,4 @@
-/** @import { NotificationPage, NotificationSettings, NotificationSettingsRequest, PushTokenRequest, ReminderList, UnreadNotificationCount } from '../../api/schema' */
+/** @import { NotificationPage, NotificationSettings, NotificationSettingsRequest, PushMessageList, PushTokenRequest, ReminderList, UnreadNotificationCount } from '../../api/schema' */
 import { apiClient } from '../../api/client';
 
 /** @type {(params: {cursor: string | null}) => Promise<NotificationPage>} */
@@ -6,6 +6,9 @@ export const listNotifications = params => apiClient.get('/notifications', { par
 
 /** @type {() => Promise<UnreadNotificationCount>} */
 export const countUnreadNotifications = () => apiClient.get('/notifications/unread-count');
+
+/** @type {() => Promise<PushMessageList>} */
+export const listRecentAlerts = () => apiClient.get('/notifications/recent-alerts');
 
 /** @type {() => Promise<void>} */
 export const markAllNotificationsRead = () => apiClient.post('/notifications/read');

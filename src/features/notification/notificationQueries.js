@@ -1,10 +1,18 @@
-import { useInfiniteQuery, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import {
+  useInfiniteQuery,
+  useMutation,
+  useMutationState,
+  useQuery,
+  useQueryClient,
+} from '@tanstack/react-query';
 
 import { cursorPaginationOptions } from '../../api/pagination';
 import { showErrorToast } from '../../components/Toast';
 import * as notificationApi from './notificationApi';
 
 export const INBOX_KEY = ['inbox'];
+export const REMINDERS_KEY = ['reminders'];
+const SETTINGS_KEY = ['notificationSettings'];
 
 export function useInboxQuery() {
   return useInfiniteQuery({
@@ -42,4 +50,30 @@ export function useMarkReadMutation() {
 
 export function useMarkSessionReadMutation() {
   return useInboxMutation(notificationApi.markSessionNotificationsRead, { networkMode: 'online' });
+}
+
+export function useNotificationSettingsQuery() {
+  return useQuery({ queryKey: SETTINGS_KEY, queryFn: notificationApi.getNotificationSettings });
+}
+
+/** Returns `savedSettings` with the pending changes applied, and a function that saves a change. */
+export function useOptimisticSettings(savedSettings) {
+  const queryClient = useQueryClient();
+  const { mutate } = useMutation({
+    mutationKey: SETTINGS_KEY,
+    // Mutations with the same scope run in order.
+    scope: { id: 'notificationSettings' },
+    mutationFn: notificationApi.updateNotificationSettings,
+    async onSuccess(settings) {
+      await queryClient.cancelQueries({ queryKey: SETTINGS_KEY });
+      queryClient.setQueryData(SETTINGS_KEY, settings);
+      queryClient.invalidateQueries({ queryKey: REMINDERS_KEY });
+    },
+    onError: showErrorToast,
+  });
+  const pendingChanges = useMutationState({
+    filters: { mutationKey: SETTINGS_KEY, status: 'pending' },
+    select: mutation => mutation.state.variables,
+  });
+  return [Object.assign({}, savedSettings, ...pendingChanges), mutate];
 }

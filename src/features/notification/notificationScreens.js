@@ -1,1 +1,7 @@
-export const NOTIFICATION_SCREENS = {};
+import { InboxScreen } from './screens/InboxScreen';
+import { NotificationSettingsScreen } from './screens/NotificationSettingsScreen';
+
+export const NOTIFICATION_SCREENS = {
+  Inbox: InboxScreen,
+  NotificationSettings: NotificationSettingsScreen,
+};

@@ -1,19 +1,23 @@
 import { yupResolver } from '@hookform/resolvers/yup';
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
 
-import { getErrorMessage } from '../../../api/errorMessages';
 import { Button } from '../../../components/Button';
 import { ErrorText } from '../../../components/ErrorText';
-import { FormTextField } from '../../../components/FormTextField';
+import { TextButton } from '../../../components/TextButton';
+import { spacing } from '../../../theme/theme';
 import { useEmailAuthMutation } from '../authQueries';
-import { registrationSchema, signInSchema } from '../credentialSchemas';
+import { getEmailFormErrorMessage, registrationSchema, signInSchema } from '../credentialSchemas';
+import { EmailField } from './EmailField';
 import { PasswordField } from './PasswordField';
 
 export function EmailAuthForm() {
+  const navigation = useNavigation();
   const [isNewAccount, setIsNewAccount] = useState(false);
   const authMutation = useEmailAuthMutation();
-  const { control, handleSubmit, setFocus, clearErrors } = useForm({
+  const { control, handleSubmit, setFocus, clearErrors, getValues } = useForm({
     defaultValues: { email: '', password: '' },
     resolver: yupResolver(isNewAccount ? registrationSchema : signInSchema),
   });
@@ -29,33 +33,40 @@ export function EmailAuthForm() {
 
   return (
     <>
-      <FormTextField
+      <EmailField
         control={control}
-        name="email"
-        label="Email"
-        isLabelHidden
-        placeholder="Email"
-        icon="email-outline"
-        autoCapitalize="none"
-        autoComplete="email"
-        autoCorrect={false}
-        inputMode="email"
         enterKeyHint="next"
         submitBehavior="submit"
         onSubmitEditing={() => setFocus('password')}
       />
       <PasswordField control={control} isNewPassword={isNewAccount} onSubmitEditing={submitForm} />
-      <ErrorText message={getErrorMessage(authMutation.error)} />
+      <ErrorText message={getEmailFormErrorMessage(authMutation.error)} />
       <Button
         label={isNewAccount ? 'Create account' : 'Sign in'}
         isLoading={authMutation.isPending}
         onPress={submitForm}
       />
-      <Button
-        variant="link"
-        label={isNewAccount ? 'I already have an account' : 'Create an account'}
-        onPress={switchMode}
-      />
+      <View style={styles.links}>
+        <TextButton
+          label="Forgot password?"
+          onPress={() => navigation.navigate('ResetPassword', { email: getValues('email') })}
+        />
+        <TextButton
+          label={isNewAccount ? 'I already have an account' : 'Create an account'}
+          onPress={switchMode}
+        />
+      </View>
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  links: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: spacing.md,
+    marginTop: -spacing.xs,
+    paddingHorizontal: spacing.xs,
+  },
+});

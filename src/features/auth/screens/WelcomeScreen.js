@@ -7,24 +7,22 @@ import { Screen } from '../../../components/Screen';
 import { Text } from '../../../components/Text';
 import { spacing } from '../../../theme/theme';
 import { EmailAuthForm } from '../components/EmailAuthForm';
+import { ProviderButtons } from '../components/ProviderButtons';
 import { SportMosaic } from '../components/SportMosaic';
+import { Tagline } from '../components/Tagline';
 
 export function WelcomeScreen() {
   const paddingBottom = Math.max(useSafeAreaInsets().bottom, spacing.sm);
   return (
     <Screen>
-      <FormScrollView contentStyle={{ paddingBottom }}>
+      <FormScrollView contentStyle={[styles.content, { paddingBottom }]}>
         <SportMosaic />
         <View style={styles.brand}>
           <BrandMark size={36} />
           <Text variant="heading">Third Half</Text>
         </View>
-        <Text role="heading" variant="display" style={styles.tagline}>
-          Pick a time. Play.{'\n'}
-          <Text variant="display" color="accent">
-            Eat together.
-          </Text>
-        </Text>
+        <Tagline />
+        <ProviderButtons />
         <EmailAuthForm />
       </FormScrollView>
     </Screen>
@@ -32,6 +30,6 @@ export function WelcomeScreen() {
 }
 
 const styles = StyleSheet.create({
+  content: { gap: 10 },
   brand: { flexDirection: 'row', alignItems: 'center', gap: 10 },
-  tagline: { marginBottom: spacing.xs },
 });
