@@ -3,8 +3,8 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import exists, func, or_, select, true
-from sqlalchemy.orm import Session
+from sqlalchemy import case, exists, func, select
+from sqlalchemy.orm import Session, aliased
 
 from thirdhalf.core.clock import get_now
 from thirdhalf.core.pagination import AnyRow, AnySelect, PageQuery, fetch_page
@@ -30,17 +30,17 @@ from thirdhalf.users.visibility import build_listed_user_condition
 
 NEARBY_RADIUS_METERS = 50_000
 
+NextSlot = aliased(Slot)
+
 
 def select_upcoming_sessions(viewer_id: UUID) -> AnySelect:
     """Select the sessions that have not started and that `viewer_id` is not barred from."""
-    is_future_slot = (Slot.session_id == SportSession.id) & (Slot.start > get_now())
+    now = get_now()
+    is_future_slot = (Slot.session_id == SportSession.id) & (Slot.start > now)
     is_locked = SportSession.locked_slot_id.is_not(None)
-    next_slot = (
-        select(Slot.start, Slot.duration_min)
-        .where(is_future_slot, or_(~is_locked, Slot.id == SportSession.locked_slot_id))
-        .order_by(Slot.start)
-        .limit(1)
-        .lateral()
+    has_earlier_slot = exists().where(is_future_slot, Slot.start < NextSlot.start)
+    is_next_slot = case(
+        (is_locked, NextSlot.id == SportSession.locked_slot_id), else_=~has_earlier_slot
     )
     is_member = exists().where(
         Participant.session_id == SportSession.id, Participant.user_id == viewer_id
@@ -55,14 +55,15 @@ def select_upcoming_sessions(viewer_id: UUID) -> AnySelect:
             SportSession.spot_name,
             SportSession.time_zone,
             SportSession.max_players,
-            next_slot.c.start,
-            next_slot.c.duration_min,
+            NextSlot.start,
+            NextSlot.duration_min,
             is_locked.label("is_locked"),
             is_member.label("is_member"),
             select(func.count()).where(is_future_slot).label("future_slot_count"),
         )
-        .join_from(SportSession, next_slot, true())
+        .join_from(SportSession, NextSlot, NextSlot.session_id == SportSession.id)
         .join(User, User.id == SportSession.organiser_id)
+        .where(NextSlot.start > now, is_next_slot)
         .where(build_listed_user_condition(viewer_id), ~was_removed)
     )
 

@@ -1,4 +1,4 @@
-"""Discover's expressions over the sessions table, and the partial indexes that serve them.
+"""Discover's expressions over the sessions table, and the indexes that serve its queries.
 
 Constants are inlined in the SQL: a prepared statement cannot match these indexes otherwise.
 """
@@ -18,6 +18,7 @@ from sqlalchemy import (
 from thirdhalf.sessions.models import (
     RESTAURANT_PENDING_STATUSES,
     SessionStatus,
+    Slot,
     SportSession,
     Visibility,
 )
@@ -65,3 +66,4 @@ Index(
     postgresql_ops={"search_text": "gin_trgm_ops"},
     postgresql_where=IS_DISCOVERABLE,
 )
+Index("ix_slots_start", Slot.start)
