@@ -1,8 +1,10 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
+import { useSelector } from 'react-redux';
 
 import { getErrorMessage } from '../../api/errorMessages';
+import { selectSuggestedName } from '../auth/authSlice';
 import { useUploadMutation } from '../media/mediaQueries';
 import { useAccountQuery, useUpdateAccountMutation } from './profileQueries';
 import { profileSchema } from './profileSchema';
@@ -26,10 +28,14 @@ function usePhotoDraft(savedUrl) {
 /** The form state that profile setup and "Edit profile" share. */
 export function useProfileForm({ extraChanges } = {}) {
   const { data: account } = useAccountQuery();
+  const suggestedName = useSelector(selectSuggestedName);
   const photo = usePhotoDraft(account.avatar.photoUrl);
   const updateMutation = useUpdateAccountMutation();
   const { control, formState, handleSubmit } = useForm({
-    defaultValues: { displayName: account.displayName ?? '', weeklyGoal: account.weeklyGoal },
+    defaultValues: {
+      displayName: account.displayName ?? suggestedName,
+      weeklyGoal: account.weeklyGoal,
+    },
     resolver: yupResolver(profileSchema),
   });
 
