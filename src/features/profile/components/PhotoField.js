@@ -31,8 +31,11 @@ export function PhotoField({ photo }) {
     <View style={styles.field}>
       <Touchable style={styles.field} onPress={() => setIsSheetOpen(true)}>
         <View style={styles.circle}>
-          <Icon name="camera-plus-outline" size={36} color="accent" />
-          {url && <RemoteImage url={url} />}
+          {url ? (
+            <RemoteImage url={url} />
+          ) : (
+            <Icon name="camera-plus-outline" size={36} color="accent" />
+          )}
           {(upload.isPending || upload.isError) && (
             <UploadOverlay
               progress={upload.progress}

@@ -22,7 +22,7 @@ export function TermsNotice() {
     <Text variant="small" color="textSecondary" align="center">
       By continuing you accept the{' '}
       <InlineLink onPress={() => openServerPage('/terms')}>Terms</InlineLink> and{' '}
-      <InlineLink onPress={() => openServerPage('/privacy')}>Privacy policy</InlineLink>.
+      <InlineLink onPress={() => openServerPage('/privacy')}>Privacy&nbsp;policy</InlineLink>.
     </Text>
   );
 }

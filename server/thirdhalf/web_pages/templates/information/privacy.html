@@ -9,7 +9,7 @@
   <h2>What we store</h2>
   <ul>
     <li><b>Your account:</b> email address, name, photo, weekly goal and when you accepted the terms.</li>
-    <li><b>Sign-in:</b> a hash of your password, or your Google or Apple identifier. For Apple, also a token that lets us end the link. For each signed-in phone, its notification token and when it was last used.</li>
+    <li><b>Sign-in:</b> a hash of your password, or the identifier and name that Google or Apple gives us. For Apple, also a token to disconnect your Apple Account when you leave. For each signed-in phone, its notification token and when it was last used.</li>
     <li><b>Sessions:</b> the ones you organise or join, their spots, times and notes, your votes and whether you're playing.</li>
     <li><b>What you post:</b> messages, voice messages, photos, videos, likes and comments. We remove location data from every file.</li>
     <li><b>The rest:</b> your contacts, blocks, reports, notifications and their settings, and which chats you've read or muted.</li>
