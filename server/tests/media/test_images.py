@@ -63,7 +63,7 @@ def test_corrupt_color_profile_is_ignored(organiser):
     assert download_image(organiser, media["url"]).getpixel((8, 8)) == RED
 
 
-@pytest.mark.parametrize("edge_pixels", [8000, 15000])
+@pytest.mark.parametrize("edge_pixels", [5001, 15000])
 def test_small_file_with_too_many_pixels_is_rejected(organiser, edge_pixels):
     content = encode_image(Image.new("1", (edge_pixels, edge_pixels)), "PNG", compress_level=1)
 

@@ -46,4 +46,7 @@ def convert_voice_clip(source: BinaryIO, output_directory: Path) -> Media:
         transcoder = AudioTranscoder(output, MediaType.VOICE)
         for packet in container.demux(container.streams.audio[0]):
             transcoder.write_packet(packet)
+    # PyAV creates no file if a corrupt clip yields no output samples.
+    if not (output_directory / "original").exists():
+        raise UnsupportedMediaError(MediaType.VOICE)
     return Media(type=MediaType.VOICE, duration_sec=duration_sec)

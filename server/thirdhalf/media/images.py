@@ -11,7 +11,8 @@ from pillow_heif import register_heif_opener
 from thirdhalf.media.limits import ContentTooLargeError, UnsupportedMediaError, check_pixel_count
 from thirdhalf.media.models import Media, MediaType
 
-ACCEPTED_FORMATS = ("JPEG", "PNG", "HEIF", "WEBP")
+# The accepted formats. Only JPEG can be decoded at a reduced size, which needs less memory.
+MAX_PIXEL_COUNTS = {"JPEG": 52_000_000, "PNG": 25_000_000, "HEIF": 25_000_000, "WEBP": 25_000_000}
 MAX_ORIGINAL_SIZE = (2560, 2560)
 MAX_THUMBNAIL_SIZE = (720, 720)
 JPEG_QUALITY = 84
@@ -20,8 +21,10 @@ register_heif_opener(thumbnails=False, depth_images=False, aux_images=False)
 
 
 def decode_photo(source: BinaryIO) -> Image.Image:
-    image: Image.Image = Image.open(source, formats=ACCEPTED_FORMATS)
-    check_pixel_count(MediaType.PHOTO, image.width * image.height)
+    image: Image.Image = Image.open(source, formats=list(MAX_PIXEL_COUNTS))
+    # Pillow reports a JPEG that embeds a gain map or depth map as MPO.
+    pixel_limit = MAX_PIXEL_COUNTS.get(str(image.format), MAX_PIXEL_COUNTS["JPEG"])
+    check_pixel_count(MediaType.PHOTO, image.width * image.height, limit=pixel_limit)
     if image.mode == "I;16":
         # `convert` clips 16-bit values instead of scaling them.
         image = image.point(lambda value: value / 256).convert("L")

@@ -12,8 +12,6 @@ MAX_SIZE_BYTES = {
 }
 MAX_DURATION_SECONDS = {MediaType.VIDEO: 60, MediaType.VOICE: 120}
 DURATION_TOLERANCE_SECONDS = 1
-# A small file can declare a huge picture, so the pixel count is checked before decoding.
-MAX_PIXEL_COUNT = {MediaType.PHOTO: 52_000_000, MediaType.VIDEO: 4096 * 3072}
 
 
 class ContentTooLargeError(DomainError):
@@ -41,8 +39,8 @@ def check_duration(media_type: MediaType, duration_seconds: float) -> None:
         raise ContentTooLargeError(f"{media_type}_too_long", f"duration exceeds {limit} seconds")
 
 
-def check_pixel_count(media_type: MediaType, pixel_count: int) -> None:
-    limit = MAX_PIXEL_COUNT[media_type]
+def check_pixel_count(media_type: MediaType, pixel_count: int, *, limit: int) -> None:
+    """Call this before decoding: a small file can declare a huge picture."""
     if pixel_count > limit:
         message = f"picture has {pixel_count} pixels; the limit is {limit}"
         raise ContentTooLargeError(f"{media_type}_too_many_pixels", message)

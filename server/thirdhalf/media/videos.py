@@ -17,6 +17,7 @@ from thirdhalf.media.models import Media, MediaType
 # Apple's players reject HEVC with FFmpeg's default tag, `hev1`.
 COPIED_CODEC_TAGS = {"h264": "avc1", "hevc": "hvc1", "aac": "mp4a"}
 ACCEPTED_VIDEO_CODECS = ("h264", "hevc", "vp8", "vp9", "mpeg4")
+MAX_PIXEL_COUNT = 4096 * 3072
 TRANSCODED_FRAME_RATE = 30
 MAX_TRANSCODED_EDGE_PIXELS = 1280
 
@@ -73,7 +74,7 @@ def decode_first_frame(source: BinaryIO) -> VideoFrame:
     with open_input(source, MediaType.VIDEO) as container:
         codec = container.streams.video[0].codec_context if container.streams.video else None
         if codec and codec.name in ACCEPTED_VIDEO_CODECS:
-            check_pixel_count(MediaType.VIDEO, codec.width * codec.height)
+            check_pixel_count(MediaType.VIDEO, codec.width * codec.height, limit=MAX_PIXEL_COUNT)
             for frame in container.decode(video=0):
                 return frame
     raise UnsupportedMediaError(MediaType.VIDEO)

@@ -2,7 +2,7 @@ const VIDEO_SIZE_MESSAGE = 'Videos can be up to 100 MB. Trim it or choose anothe
 
 export const MEDIA_MESSAGES = {
   photo_too_large: 'Photos can be up to 10 MB. Choose a smaller one.',
-  photo_too_many_pixels: 'Photos can be up to 50 megapixels. Choose a smaller one.',
+  photo_too_many_pixels: 'Photos can be up to 25 megapixels, or 50 as JPEG. Choose a smaller one.',
   photo_unsupported: "That file isn't a photo we can open. Use JPEG, PNG, HEIC or WebP.",
   upload_too_large: VIDEO_SIZE_MESSAGE,
   video_too_large: VIDEO_SIZE_MESSAGE,
