@@ -11,7 +11,7 @@ const MAX_RETRY_COUNT = 3;
  * `mutate(file)` resolves to the stored media. Without a network the mutation `isPaused`, and it
  * resumes by itself. `progress` is a fraction from 0 to 1. Unmounting cancels the upload.
  */
-export function useUploadMutation(options) {
+export function useUploadMutation() {
   const services = useServices();
   const [progress, setProgress] = useState(0);
   const signalRef = useRef(null);
@@ -29,7 +29,6 @@ export function useUploadMutation(options) {
     networkMode: 'online',
     retry: (failureCount, error) =>
       failureCount < MAX_RETRY_COUNT && isRetryableError(error) && !signalRef.current.aborted,
-    ...options,
   });
   return { ...mutation, progress };
 }

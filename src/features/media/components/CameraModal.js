@@ -22,7 +22,7 @@ function Camera({ allowVideo, onCapture, onClose }) {
       <View style={styles.frame}>
         {!file && <Viewfinder capture={capture} />}
         {file?.type === 'photo' && <RemoteImage url={file.uri} resizeMode="contain" />}
-        {file?.type === 'video' && <VideoPlayer uri={file.uri} durationSec={file.durationSec} />}
+        {file?.type === 'video' && <VideoPlayer uri={file.uri} />}
         <View style={styles.close}>
           <IconButton variant="onColor" icon="close" label="Close camera" onPress={onClose} />
         </View>

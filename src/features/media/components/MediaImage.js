@@ -12,7 +12,7 @@ export function MediaImage({ url, style, children }) {
       {url && (
         <RemoteImage
           url={url}
-          fallback={<Icon name="image-off-outline" size={28} color="textSecondary" />}
+          fallback={!children && <Icon name="image-off-outline" size={28} color="textSecondary" />}
         />
       )}
       {children}

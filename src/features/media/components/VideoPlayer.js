@@ -12,19 +12,19 @@ import { formatMediaTime } from '../mediaRules';
 import { MediaNotice } from './MediaNotice';
 
 /** Plays `uri` from mount. A tap pauses it. `onError` lets the owner renew an expired `uri`. */
-export function VideoPlayer({ uri, posterUrl, durationSec, onError }) {
+export function VideoPlayer({ uri, posterUrl, onError }) {
   const styles = useStyles();
   const { colors } = useTheme();
   const { VideoView } = useServices();
   const [isPaused, setIsPaused] = useState(false);
-  const [positionSec, setPositionSec] = useState(null);
+  const [progress, setProgress] = useState(null);
   const [failedUri, setFailedUri] = useState(null);
-  const isLoading = positionSec === null;
+  const isLoading = progress === null;
   const poster = posterUrl && <RemoteImage url={posterUrl} resizeMode="contain" />;
 
   function handleError() {
     setFailedUri(uri);
-    setPositionSec(null);
+    setProgress(null);
     onError?.();
   }
 
@@ -39,15 +39,11 @@ export function VideoPlayer({ uri, posterUrl, durationSec, onError }) {
     );
   }
 
-  const playedPercent = isLoading ? 0 : Math.min(100, (positionSec / durationSec) * 100);
+  const { positionSec = 0, durationSec = 0 } = progress ?? {};
+  const playedPercent = durationSec > 0 ? (positionSec / durationSec) * 100 : 0;
   return (
     <View style={styles.player}>
-      <VideoView
-        uri={uri}
-        isPaused={isPaused}
-        onProgress={progress => setPositionSec(progress.positionSec)}
-        onError={handleError}
-      />
+      <VideoView uri={uri} isPaused={isPaused} onProgress={setProgress} onError={handleError} />
       {isLoading && poster}
       {isLoading && !isPaused && (
         <ActivityIndicator aria-label="Loading" size="large" color={colors.onColor} />
@@ -64,7 +60,7 @@ export function VideoPlayer({ uri, posterUrl, durationSec, onError }) {
             <View style={[styles.played, { width: `${playedPercent}%` }]} />
           </View>
           <Text variant="small" weight="medium" color="onColor" style={styles.time}>
-            {formatMediaTime(positionSec ?? 0)} / {formatMediaTime(durationSec)}
+            {formatMediaTime(positionSec)} / {formatMediaTime(Math.round(durationSec))}
           </Text>
         </View>
       </Pressable>
