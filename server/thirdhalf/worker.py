@@ -1,4 +1,4 @@
-"""The Celery worker. It runs the `tasks` module of every package, and `SESSION_TASK_MODULES`."""
+"""The Celery worker. It runs the `tasks` module of every package."""
 
 import pkgutil
 
@@ -10,14 +10,10 @@ from thirdhalf.core.runtime import configure_runtime
 from thirdhalf.core.services import Services
 from thirdhalf.core.settings import Settings
 
-SESSION_TASK_MODULES = ("notification_emails", "reminders")
-
 
 def create_worker(settings: Settings, services: Services) -> Celery:
     configure_runtime(settings, services)
     modules = pkgutil.iter_modules(thirdhalf.__path__, prefix="thirdhalf.")
     package_names = [module.name for module in modules if module.ispkg]
     celery_app.autodiscover_tasks(package_names, force=True)
-    for module_name in SESSION_TASK_MODULES:
-        celery_app.autodiscover_tasks(["thirdhalf.sessions"], related_name=module_name, force=True)
     return celery_app

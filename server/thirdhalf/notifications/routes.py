@@ -16,10 +16,8 @@ from thirdhalf.notifications.schemas import (
     PushTokenRequest,
     UnreadNotificationCount,
 )
-from thirdhalf.sessions.reminders import router as reminders_router
 
 router = APIRouter(tags=["notifications"])
-router.include_router(reminders_router)
 
 
 @router.get("/notifications")

@@ -3,7 +3,6 @@
 from sqlalchemy import exists, select, update
 from sqlalchemy.orm import Session
 
-from thirdhalf.core.celery_app import register_periodic_task
 from thirdhalf.core.clock import get_now
 from thirdhalf.core.database import open_transaction
 from thirdhalf.core.pagination import AnyRow
@@ -55,7 +54,6 @@ def email_next_batch(db: Session) -> int:
     return len(rows)
 
 
-@register_periodic_task(interval_seconds=30)
 def email_unread_notifications() -> None:
     row_count = EMAIL_BATCH_SIZE
     while row_count == EMAIL_BATCH_SIZE:

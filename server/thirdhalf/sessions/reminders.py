@@ -6,13 +6,10 @@ Both copies have the same id, so a device that scheduled one does not alert for 
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from fastapi import APIRouter
 from pydantic import Field
 from sqlalchemy import ARRAY, Uuid, any_, literal, select
 from sqlalchemy.orm import Session
 
-from thirdhalf.auth.dependencies import SignedInUser
-from thirdhalf.core.celery_app import register_periodic_task
 from thirdhalf.core.clock import get_now
 from thirdhalf.core.database import open_transaction
 from thirdhalf.core.pagination import AnyRow, AnySelect
@@ -34,8 +31,6 @@ from thirdhalf.sessions.slot_times import format_day_and_time
 REMINDER_LEAD_TIME = timedelta(hours=2)
 # Android's notifee keeps 50 scheduled notifications per app, and iOS 64.
 MAX_LOCAL_REMINDER_COUNT = 50
-
-router = APIRouter()
 
 
 class Reminder(Schema):
@@ -84,7 +79,6 @@ def find_stored_ids(db: Session, *, reminders: list[Reminder]) -> set[UUID]:
     return set(db.scalars(select(Notification.id).where(Notification.id == any_(id_array))))
 
 
-@register_periodic_task(interval_seconds=30)
 def store_due_reminders() -> None:
     is_due = Slot.start <= get_now() + REMINDER_LEAD_TIME
     with open_transaction() as db:
@@ -107,11 +101,8 @@ def store_due_reminders() -> None:
             )
 
 
-@router.get("/me/reminders")
-def list_reminders(user: SignedInUser) -> ReminderList:
-    statement = select_recipients().where(Participant.user_id == user.id)
-    with open_transaction() as db:
-        if NotificationKind.REMINDER in get_notification_settings(db, user_id=user.id).muted_kinds:
-            return ReminderList(items=[])
-        rows = db.execute(statement.limit(MAX_LOCAL_REMINDER_COUNT))
-        return ReminderList(items=[build_reminder(row) for row in rows])
+def list_user_reminders(db: Session, *, user_id: UUID) -> list[Reminder]:
+    if NotificationKind.REMINDER in get_notification_settings(db, user_id=user_id).muted_kinds:
+        return []
+    statement = select_recipients().where(Participant.user_id == user_id)
+    return [build_reminder(row) for row in db.execute(statement.limit(MAX_LOCAL_REMINDER_COUNT))]

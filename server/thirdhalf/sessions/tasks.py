@@ -12,6 +12,8 @@ from thirdhalf.core.database import open_transaction
 from thirdhalf.sessions.access import get_session_for_update
 from thirdhalf.sessions.lifecycle import cancel_session, complete_session
 from thirdhalf.sessions.models import SCHEDULED_STATUSES, SessionStatus, Slot, SportSession
+from thirdhalf.sessions.notification_emails import email_unread_notifications
+from thirdhalf.sessions.reminders import store_due_reminders
 from thirdhalf.sessions.vote_deadlines import apply_vote_deadline, send_deadline_reminder
 
 UNLOCKED_SESSION_TIMEOUT = timedelta(days=7)
@@ -64,3 +66,7 @@ def process_vote_deadlines() -> None:
         condition=and_(is_voting, SportSession.deadline_reminder_at <= get_now()),
         transition=send_deadline_reminder,
     )
+
+
+register_periodic_task(interval_seconds=30)(store_due_reminders)
+register_periodic_task(interval_seconds=30)(email_unread_notifications)
