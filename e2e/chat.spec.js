@@ -72,3 +72,17 @@ test('a photo and a voice clip wait for the network', async ({ openApp, organise
     .poll(() => listMessageContents(organiser, session))
     .toEqual(['Welcome', 'photo', 'voice', 'See above']);
 });
+
+test('scrolling back loads the next page', async ({ openApp, organiser, session }) => {
+  for (let number = 1; number <= 55; number++) {
+    await postMessage(organiser, session, `Message ${number}`);
+  }
+  const app = await openApp(organiser);
+  await openChat(app, 'Message 55');
+  await getTextMessage(app, 'You: Message 50').hover();
+
+  await expect(async () => {
+    await app.mouse.wheel(0, -1500);
+    await expect(getTextMessage(app, 'You: Message 1')).toBeInViewport({ timeout: 300 });
+  }).toPass({ intervals: [100], timeout: 20000 });
+});

@@ -87,7 +87,7 @@ test.describe('in a session chat', () => {
     await pressButton(app, 'Settings');
     await pressButton(app, 'Sign out');
     await pressButton(app, 'Yes, sign out');
-    await expect(getHeading(app, 'Third Half')).toBeVisible();
+    await expect(getHeading(app, 'Pick a time')).toBeVisible();
 
     await app.context().setOffline(false);
     await registerAccount(app, 'Kim');

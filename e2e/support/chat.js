@@ -20,10 +20,10 @@ export async function listMessageContents(user, session) {
 
 export const openTab = (app, name) => app.getByRole('tab', { name }).click();
 
-/** Opens the conversation whose last message contains `preview`. */
-export async function openChat(app, preview) {
+/** Opens the session chat whose last message is `lastBody`. */
+export async function openChat(app, lastBody) {
   await openTab(app, 'Messages');
-  await app.getByRole('button', { name: preview }).click();
+  await app.getByRole('button', { name: `: ${lastBody},` }).click();
 }
 
 /** `label` is the sender and the body, such as `You: Hi`. */

@@ -25,5 +25,5 @@ it('restarts the app from the error screen', async () => {
 
   fireEvent.press(screen.getByText('Restart Third Half'));
 
-  expect(await screen.findByText('Pick a time. Play. Eat together.')).toBeOnTheScreen();
+  expect(await screen.findByText('Create an account')).toBeOnTheScreen();
 });

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { AvatarStack } from '../../../components/AvatarStack';
 import { ScreenHeader } from '../../../components/ScreenHeader';
@@ -10,11 +10,15 @@ import { formatCount } from '../../../utils/text';
 import { useChatFormat } from '../chatText';
 import { ConversationAvatar } from './conversations/ConversationAvatar';
 
+// Below this width, a third avatar would truncate the title.
+const NARROW_WIDTH = 360;
+
 export function ChatHeader({ conversation }) {
   const navigation = useNavigation();
   const { colors } = useTheme();
   const title = useChatFormat().formatTitle(conversation);
   const { memberCount, otherMembers, sessionId } = conversation;
+  const avatarCount = useWindowDimensions().width < NARROW_WIDTH ? 2 : 3;
   const avatar = <ConversationAvatar conversation={conversation} size={40} />;
 
   if (sessionId) {
@@ -29,7 +33,7 @@ export function ChatHeader({ conversation }) {
             avatar
           ) : (
             <AvatarStack
-              avatars={otherMembers.map(member => member.avatar)}
+              avatars={otherMembers.slice(0, avatarCount).map(member => member.avatar)}
               ringColor={colors.background}
               size={28}
             />
