@@ -4,18 +4,31 @@ import sys
 
 import redis
 import typer
-from sqlalchemy import make_url, select
+from sqlalchemy import make_url, select, update
 from sqlalchemy.exc import DBAPIError
+from sqlalchemy.orm import Session
 
 from dev.databases import prepare_database
+from dev.seed.chat import seed_chat
+from dev.seed.community import seed_community
 from dev.seed.group import SEED_NAMES, SEED_PASSWORD, get_seed_email, seed_group
 from dev.services import create_dev_services
 from dev.settings import load_dev_settings
+from thirdhalf.core.clock import get_now
 from thirdhalf.core.database import open_transaction
+from thirdhalf.notifications.models import Notification
 from thirdhalf.places.importing import import_bundled_places
 from thirdhalf.places.models import Place
 from thirdhalf.users.models import User
 from thirdhalf.worker import create_worker
+
+
+def seed_database(db: Session) -> None:
+    user_ids = seed_group(db)
+    seed_chat(db, user_ids)
+    seed_community(db)
+    # Seeded history must not alert or email anyone.
+    db.execute(update(Notification).values(pushed_at=get_now(), email_due_at=None))
 
 
 def prepare_environment(drop_existing: bool = False) -> None:
@@ -37,7 +50,7 @@ def prepare_environment(drop_existing: bool = False) -> None:
         if db.scalar(select(Place.id).limit(1)) is None:
             import_bundled_places(db)
         if db.scalar(select(User.id).limit(1)) is None:
-            seed_group(db)
+            seed_database(db)
     print(f"Test logins: {', '.join(map(get_seed_email, SEED_NAMES))}")
     print(f"Password:    {SEED_PASSWORD}")
 

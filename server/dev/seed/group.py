@@ -4,12 +4,11 @@ from datetime import datetime, time, timedelta
 from uuid import UUID, uuid4
 
 from anyascii import anyascii
-from sqlalchemy import select, update
+from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from thirdhalf.auth.passwords import create_password_user
 from thirdhalf.core.clock import get_now
-from thirdhalf.notifications.models import Notification
 from thirdhalf.sessions import lifecycle
 from thirdhalf.sessions.access import get_member
 from thirdhalf.sessions.creation import create_session
@@ -42,7 +41,7 @@ def seed_users(db: Session) -> dict[str, UUID]:
         user = create_password_user(db, email=get_seed_email(name), password=SEED_PASSWORD)
         user.display_name = name
         user.weekly_goal = 3
-        user.terms_accepted_at = get_now()
+        user.terms_accepted_at = user.email_verified_at = get_now()
         user_ids[name] = user.id
     return user_ids
 
@@ -103,7 +102,8 @@ def seed_restaurant_votes(db: Session, *, session: SportSession, voter_ids: list
     return option_id
 
 
-def seed_group(db: Session) -> None:
+def seed_group(db: Session) -> dict[str, UUID]:
+    """Return the ids of the group's users by name."""
     user_ids = seed_users(db)
     seed_session(
         db,
@@ -146,4 +146,4 @@ def seed_group(db: Session) -> None:
     seed_restaurant_votes(db, session=basketball, voter_ids=[user_ids["Tom"]])
     list_slots(db, session_id=basketball.id)[0].start -= timedelta(days=3)
     lifecycle.complete_session(db, session=basketball)
-    db.execute(update(Notification).values(pushed_at=get_now()))
+    return user_ids
