@@ -13,6 +13,7 @@ import { ErrorBoundary } from './src/components/ErrorBoundary';
 import { ToastHost } from './src/components/Toast';
 import { endLogin, restoreLogin } from './src/features/auth/login';
 import { messageQueueHandler } from './src/features/chat/messageQueueHandler';
+import { MEMORY_QUEUE_HANDLERS } from './src/features/memory/memoryQueueHandlers';
 import { VOTE_QUEUE_HANDLERS } from './src/features/session/voteQueueHandlers';
 import { RootNavigator } from './src/navigation/RootNavigator';
 import { startQueueWorker } from './src/services/queueWorker';
@@ -21,7 +22,11 @@ import { ServicesContext } from './src/services/ServicesContext';
 import { createStore } from './src/store';
 import { ThemeProvider } from './src/theme/ThemeContext';
 
-const QUEUE_HANDLERS = { ...VOTE_QUEUE_HANDLERS, message: messageQueueHandler };
+const QUEUE_HANDLERS = {
+  ...MEMORY_QUEUE_HANDLERS,
+  ...VOTE_QUEUE_HANDLERS,
+  message: messageQueueHandler,
+};
 
 function createAppState({ apiBaseUrl, services }) {
   const queryClient = createQueryClient();

@@ -1,6 +1,5 @@
 import { AUTH_SCREENS } from '../features/auth/authScreens';
 import { CHAT_SCREENS } from '../features/chat/chatScreens';
-import { MEDIA_SCREENS } from '../features/media/mediaScreens';
 import { MEMORY_SCREENS } from '../features/memory/memoryScreens';
 import { NOTIFICATION_SCREENS } from '../features/notification/notificationScreens';
 import { PROFILE_SCREENS } from '../features/profile/profileScreens';
@@ -11,7 +10,6 @@ import { SETTINGS_SCREENS } from '../features/settings/settingsScreens';
 export const STACK_SCREENS = {
   ...AUTH_SCREENS,
   ...CHAT_SCREENS,
-  ...MEDIA_SCREENS,
   ...MEMORY_SCREENS,
   ...NOTIFICATION_SCREENS,
   ...PROFILE_SCREENS,

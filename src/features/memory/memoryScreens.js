@@ -1,1 +1,7 @@
-export const MEMORY_SCREENS = {};
+import { MemoriesScreen } from './screens/MemoriesScreen';
+import { MemoryViewerScreen } from './screens/MemoryViewerScreen';
+
+export const MEMORY_SCREENS = {
+  Memories: MemoriesScreen,
+  MemoryViewer: MemoryViewerScreen,
+};
