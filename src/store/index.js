@@ -3,7 +3,7 @@ import { FLUSH, PERSIST, persistReducer, persistStore, REHYDRATE } from 'redux-p
 
 import { authSlice, signedOut } from '../features/auth/authSlice';
 import { messageDraftSlice } from '../features/chat/messageDraftSlice';
-import { uploadProgressSlice } from '../features/chat/uploadProgressSlice';
+import { uploadProgressSlice } from '../features/media/uploadProgressSlice';
 import { notificationSlice } from '../features/notification/notificationSlice';
 import { groupUpdateSlice } from '../features/session/groupUpdateSlice';
 import { sessionDraftSlice } from '../features/session/sessionDraftSlice';

@@ -4,8 +4,8 @@ import { useSelector } from 'react-redux';
 import { getErrorCode } from '../../api/errors';
 import { useIsOffline } from '../../services/connectivity';
 import { entryUpdated } from '../../services/queueSlice';
-import { selectUploadProgress, uploadEnded, uploadProgressed } from '../chat/uploadProgressSlice';
 import { uploadMedia } from './mediaApi';
+import { selectUploadProgress, uploadEnded, uploadProgressed } from './uploadProgressSlice';
 
 /** Resolves to the media id. The entry keeps it, so that a retry does not upload again. */
 export async function uploadQueuedFile({ id, payload }, { dispatch, services, signal }) {
@@ -24,7 +24,7 @@ export async function uploadQueuedFile({ id, payload }, { dispatch, services, si
 }
 
 /** Also clears the media id: the server may have discarded that upload before the next attempt. */
-export function markUploadFailed(error, { id, payload }, { dispatch }) {
+export function markEntryFailed(error, { id, payload }, { dispatch }) {
   const errorCode = getErrorCode(error) ?? 'unknown_error';
   dispatch(entryUpdated({ id, errorCode, payload: { ...payload, mediaId: null } }));
 }

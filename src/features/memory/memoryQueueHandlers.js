@@ -2,7 +2,7 @@
 import { getErrorMessage } from '../../api/errorMessages';
 import { showFailureToast } from '../../components/Toast';
 import { entryRemoved } from '../../services/queueSlice';
-import { markUploadFailed, uploadQueuedFile } from '../media/queuedUploads';
+import { markEntryFailed, uploadQueuedFile } from '../media/queuedUploads';
 import { createComment, createMemory } from './memoryApi';
 import { getCommentsKey, getMemoriesKey, prependCachedItem } from './memoryCache';
 
@@ -20,7 +20,7 @@ export const MEMORY_QUEUE_HANDLERS = {
       prependCachedItem(queryClient, getMemoriesKey(memory.sessionId), memory);
     },
     onFinalFailure(error, entry, context) {
-      markUploadFailed(error, entry, context);
+      markEntryFailed(error, entry, context);
       showFailureToast(`Your ${entry.payload.file.type} wasn't added`, getErrorMessage(error));
     },
   },

@@ -9,7 +9,7 @@ import { Touchable } from '../../../../components/Touchable';
 import { useIsOffline } from '../../../../services/connectivity';
 import { sizes, spacing } from '../../../../theme/theme';
 import { getUploadLabel } from '../../../media/components/UploadOverlay';
-import { selectUploadProgress } from '../../uploadProgressSlice';
+import { selectUploadProgress } from '../../../media/uploadProgressSlice';
 
 // A quick response needs no status line, which would shift the list twice.
 const STATUS_DELAY_MS = 800;
