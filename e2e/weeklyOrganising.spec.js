@@ -93,3 +93,24 @@ test('a guest votes on the restaurant', async ({ openPage, organiser, session })
 
   await expect(page.getByRole('button', { pressed: true })).toContainText(name);
 });
+
+test('declining every slot offline replaces a queued vote', async ({
+  openSession,
+  organiser,
+  session,
+}) => {
+  const app = await openSession(organiser, session);
+  await getSlot(app, '8 Jul').waitFor();
+  await app.context().setOffline(true);
+
+  await getSlot(app, '8 Jul').click();
+  await app.getByRole('checkbox', { name: "I can't make any of these" }).click();
+  await app.context().setOffline(false);
+
+  await expect
+    .poll(() => getSession(organiser, session))
+    .toMatchObject({
+      participants: [{ attendance: 'declined' }],
+      slots: [{ voteCount: 0 }, { voteCount: 0 }],
+    });
+});

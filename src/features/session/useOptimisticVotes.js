@@ -2,6 +2,7 @@ import { useDispatch, useSelector } from 'react-redux';
 
 import { partitionReplaced, selectPartition } from '../../services/queueSlice';
 import { useServices } from '../../services/ServicesContext';
+import { getViewer } from './sessionRules';
 import { applyVotes, getVotedIds } from './votes';
 
 /**
@@ -23,5 +24,21 @@ export function useOptimisticVotes({ session, choices, entryType }) {
       haptics.playTick();
       dispatch(partitionReplaced({ ...target, payload: { chosenIds } }));
     },
+  };
+}
+
+/** "I can't make any of these" shares the slot votes' partition, so the latest answer wins. */
+export function useOptimisticDecline(session) {
+  const dispatch = useDispatch();
+  const target = { type: 'slotVotes', targetId: session.id };
+  const entry = useSelector(state => selectPartition(state, target)[0]);
+  const isDeclined = entry
+    ? entry.payload.attending === false
+    : getViewer(session).attendance === 'declined';
+
+  return {
+    isDeclined,
+    toggleDecline: () =>
+      dispatch(partitionReplaced({ ...target, payload: { chosenIds: [], attending: isDeclined } })),
   };
 }

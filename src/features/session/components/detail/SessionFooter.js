@@ -65,7 +65,7 @@ export function SessionFooter({ session }) {
           onPress={() => openScreen('Ticket')}
         />
       )}
-      {isOrganiser(session) && !isOpen(session) && (
+      {isOrganiser(session) && !isOpen(session) && !session.isRestaurantPending && (
         <ActionBar caption="Same group" value="Play again" {...repeatAction} />
       )}
       <LockSheet session={session} {...getSheetProps('lock')} />
