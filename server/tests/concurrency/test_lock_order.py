@@ -1,0 +1,50 @@
+"""Transactions that lock rows of several tables. PostgreSQL aborts one of a deadlocked pair."""
+
+from functools import partial
+
+from tests.support.chat import list_bodies, list_messages, send_message
+from tests.support.concurrency import list_status_codes, run_behind_row_lock, run_concurrently
+from thirdhalf.conversations.models import Conversation
+from thirdhalf.users.models import User
+
+
+def test_message_and_removal_of_its_sender_both_succeed(organiser, member, session):
+    run_behind_row_lock(
+        Conversation,
+        session["id"],
+        lambda: send_message(member, session, "Bye"),
+        lambda: organiser.remove_participant(session, "Noor"),
+    )
+
+    assert list_bodies(organiser, session) == ["Bye"]
+    assert list(organiser.get_participants(session)) == ["Léa"]
+
+
+def test_message_just_after_the_removal_is_refused(organiser, member, session):
+    responses = run_behind_row_lock(
+        Conversation,
+        session["id"],
+        lambda: organiser.remove_participant(session, "Noor"),
+        lambda: send_message(member, session, "Bye"),
+    )
+
+    assert list_status_codes(responses) == [200, 404]
+
+
+def test_renaming_and_joining_both_succeed(organiser, stranger, session):
+    run_behind_row_lock(
+        User,
+        stranger.user_id,
+        lambda: stranger.patch("/me", json={"displayName": "Tommy"}),
+        lambda: stranger.join_session(session),
+    )
+
+    assert list(organiser.get_participants(session)) == ["Léa", "Tommy"]
+
+
+def test_simultaneous_messages_get_consecutive_sequences(organiser, member, session):
+    senders = [organiser, member] * 3
+
+    run_concurrently(*(partial(send_message, sender, session, "Hi") for sender in senders))
+
+    assert [item["sequence"] for item in list_messages(member, session)] == [1, 2, 3, 4, 5, 6]
