@@ -18,18 +18,18 @@ function pollActiveQueries(queryClient) {
   }
 }
 
-/** Keeps the socket connected while a user is signed in, and polls while it is unreachable. */
+/** Keeps the socket connected while a user is signed in, and polls while no events arrive. */
 export function RealtimeProvider({ children }) {
   const dispatch = useDispatch();
   const queryClient = useQueryClient();
   const userId = useSelector(selectUserId);
   const hasNetwork = useHasNetwork();
-  const [isReachable, setIsReachable] = useState(true);
+  const [status, setStatus] = useState('live');
   const [connection] = useState(() =>
     createRealtimeConnection({
       url: getApiBaseUrl(),
       getToken: getApiToken,
-      onReachabilityChange: setIsReachable,
+      onStatusChange: setStatus,
       // Events that were published during the outage are lost.
       onReconnected: () => queryClient.invalidateQueries(),
       onTokenRefused: () => dispatch(endLogin()),
@@ -42,21 +42,21 @@ export function RealtimeProvider({ children }) {
       connection.connect();
       return () => {
         connection.disconnect();
-        setIsReachable(true);
+        setStatus('live');
       };
     }
   }, [connection, userId, hasNetwork]);
 
   useEffect(() => {
-    if (!isReachable) {
+    if (status !== 'live') {
       const timer = setInterval(() => pollActiveQueries(queryClient), POLLING_INTERVAL_MS);
       return () => clearInterval(timer);
     }
-  }, [isReachable, queryClient]);
+  }, [status, queryClient]);
 
   return (
     <RealtimeContext value={connection}>
-      <OfflineContext value={!hasNetwork || !isReachable}>{children}</OfflineContext>
+      <OfflineContext value={!hasNetwork || status === 'unreachable'}>{children}</OfflineContext>
     </RealtimeContext>
   );
 }

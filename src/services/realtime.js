@@ -3,11 +3,16 @@ import { io } from 'socket.io-client';
 const CONNECT_TIMEOUT_MS = 10000;
 const RECONNECT_DELAY_MS = 5000;
 
-/** Creates the Socket.IO connection. Listeners and rooms outlive reconnections. */
+/**
+ * Creates the Socket.IO connection. Listeners and rooms outlive reconnections.
+ *
+ * `onStatusChange` receives `live`, `unreachable`, or `degraded` when the server answers requests
+ * but cannot deliver events.
+ */
 export function createRealtimeConnection({
   url,
   getToken,
-  onReachabilityChange,
+  onStatusChange,
   onReconnected,
   onTokenRefused,
 }) {
@@ -27,7 +32,7 @@ export function createRealtimeConnection({
   }
 
   function handleConnection() {
-    onReachabilityChange(true);
+    onStatusChange('live');
     subscriptions.forEach(sendJoin);
     if (wasInterrupted) {
       onReconnected();
@@ -38,7 +43,9 @@ export function createRealtimeConnection({
     wasInterrupted = true;
     // Socket.IO reconnects by itself only after a transport failure, not after a server's refusal.
     if (!socket.active) {
-      reconnectTimer = setTimeout(() => socket.connect(), RECONNECT_DELAY_MS);
+      // The jitter spreads the clients that a server disconnects at the same moment.
+      const delayMs = RECONNECT_DELAY_MS * (0.5 + Math.random() / 2);
+      reconnectTimer = setTimeout(() => socket.connect(), delayMs);
     }
   }
 
@@ -47,7 +54,7 @@ export function createRealtimeConnection({
     if (error.message === 'invalid_token') {
       onTokenRefused();
     } else {
-      onReachabilityChange(false);
+      onStatusChange(error.message === 'events_unavailable' ? 'degraded' : 'unreachable');
       handleInterruption();
     }
   }

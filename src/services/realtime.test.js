@@ -6,7 +6,7 @@ const ROOM = { type: 'session', id: 'session-1' };
 
 function openConnection() {
   const callbacks = {
-    onReachabilityChange: jest.fn(),
+    onStatusChange: jest.fn(),
     onReconnected: jest.fn(),
     onTokenRefused: jest.fn(),
   };
@@ -14,6 +14,8 @@ function openConnection() {
   connection.connect();
   return { connection, socket: io.mock.results[0].value, ...callbacks };
 }
+
+afterEach(() => jest.useRealTimers());
 
 it('joins its rooms again after a reconnection', () => {
   const { connection, socket } = openConnection();
@@ -56,12 +58,24 @@ it.each([
 });
 
 it.each([
-  ['disconnect', true],
-  ['connect_error', false],
-])('after the event "%s" reports reachability as %s', (eventName, expected) => {
-  const { socket, onReachabilityChange } = openConnection();
+  ['disconnect', 'transport close', 'live'],
+  ['connect_error', 'websocket error', 'unreachable'],
+  ['connect_error', 'events_unavailable', 'degraded'],
+])('after the event "%s" with "%s" reports the status %s', (eventName, message, expected) => {
+  const { socket, onStatusChange } = openConnection();
 
-  socket.receiveEvent(eventName, new Error('websocket error'));
+  socket.receiveEvent(eventName, new Error(message));
 
-  expect(onReachabilityChange).toHaveBeenLastCalledWith(expected);
+  expect(onStatusChange).toHaveBeenLastCalledWith(expected);
+});
+
+it('connects again within 5 seconds of a refusal by the server', () => {
+  jest.useFakeTimers();
+  const { socket, onReconnected } = openConnection();
+  Object.assign(socket, { active: false, connected: false });
+
+  socket.receiveEvent('connect_error', new Error('events_unavailable'));
+  jest.advanceTimersByTime(5000);
+
+  expect(onReconnected).toHaveBeenCalledTimes(1);
 });

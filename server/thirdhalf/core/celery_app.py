@@ -4,7 +4,7 @@ from celery import Celery, Task
 
 from thirdhalf.core.settings import Settings
 
-BROKER_CONNECT_TIMEOUT_SECONDS = 1
+BROKER_TIMEOUT_SECONDS = 1
 
 celery_app = Celery("thirdhalf")
 beat_schedule: dict[str, dict[str, object]] = {}
@@ -32,7 +32,8 @@ def configure_celery(settings: Settings) -> None:
         broker_url=str(settings.redis_url),
         broker_transport_options={
             "global_keyprefix": f"{settings.redis_key_prefix}:",
-            "socket_connect_timeout": BROKER_CONNECT_TIMEOUT_SECONDS,
+            "socket_connect_timeout": BROKER_TIMEOUT_SECONDS,
+            "socket_timeout": BROKER_TIMEOUT_SECONDS,
             # A request must not wait for Redis: periodic tasks find the work that was not queued.
             "max_retries": 0,
         },

@@ -1,6 +1,7 @@
 """Socket.IO room names and event publishing, for API and worker processes."""
 
 from collections.abc import Iterable
+from functools import partial
 from uuid import UUID
 
 from sqlalchemy.orm import Session
@@ -28,17 +29,19 @@ def get_member_room(room_type: str, resource_id: UUID, user_id: UUID) -> str:
 
 
 def emit_event(*, name: str, payload: Schema, rooms: list[str]) -> None:
-    # An empty room list must not reach RedisManager, which can treat it as a broadcast.
+    """Publish the event now, or raise `RedisError`."""
+    # An empty room list must not reach the publisher, which can treat it as a broadcast.
     if rooms:
-        get_runtime().event_manager.emit(name, payload.model_dump(mode="json"), room=rooms)
+        get_runtime().event_publisher.emit(name, payload.model_dump(mode="json"), room=rooms)
 
 
 def publish_event(db: Session, *, name: str, payload: Schema, rooms: Iterable[str]) -> None:
     """Emit the event once the transaction of `db` has committed."""
-    room_names = list(rooms)
-    run_after_commit(db, lambda: emit_event(name=name, payload=payload, rooms=room_names))
+    operation = partial(emit_event, name=name, payload=payload, rooms=list(rooms))
+    run_after_commit(db, lambda: get_runtime().redis_backlog.submit_operation(operation))
 
 
 def disconnect_room(db: Session, *, room: str) -> None:
     """Disconnect the sockets in `room`, in every process, once the transaction has committed."""
-    run_after_commit(db, lambda: get_runtime().event_manager.close_room(room))
+    operation = partial(get_runtime().event_publisher.close_room, room)
+    run_after_commit(db, lambda: get_runtime().redis_backlog.submit_operation(operation))

@@ -2,15 +2,16 @@
 
 from dataclasses import dataclass
 
-from socketio import RedisManager
 from sqlalchemy import URL, Engine, create_engine, make_url
 
 from thirdhalf.core.celery_app import configure_celery
+from thirdhalf.core.event_publisher import EventPublisher
+from thirdhalf.core.redis_backlog import RedisBacklog
 from thirdhalf.core.services import Services
 from thirdhalf.core.settings import Settings
 
 DATABASE_POOL_SIZE = 20
-REDIS_TIMEOUT_SECONDS = 1
+DATABASE_CONNECT_TIMEOUT_SECONDS = 5
 
 
 @dataclass(frozen=True)
@@ -18,7 +19,8 @@ class Runtime:
     settings: Settings
     services: Services
     engine: Engine
-    event_manager: RedisManager
+    event_publisher: EventPublisher
+    redis_backlog: RedisBacklog
 
 
 _runtime: Runtime | None = None
@@ -34,10 +36,6 @@ def get_event_channel(settings: Settings) -> str:
 
 def configure_runtime(settings: Settings, services: Services) -> None:
     global _runtime
-    redis_options = {
-        "socket_timeout": REDIS_TIMEOUT_SECONDS,
-        "socket_connect_timeout": REDIS_TIMEOUT_SECONDS,
-    }
     _runtime = Runtime(
         settings=settings,
         services=services,
@@ -46,14 +44,15 @@ def configure_runtime(settings: Settings, services: Services) -> None:
             pool_size=DATABASE_POOL_SIZE,
             max_overflow=0,
             hide_parameters=True,
-            connect_args={"options": "-c timezone=UTC"},
+            connect_args={
+                "options": "-c timezone=UTC",
+                "connect_timeout": DATABASE_CONNECT_TIMEOUT_SECONDS,
+            },
         ),
-        event_manager=RedisManager(
-            str(settings.redis_url),
-            channel=get_event_channel(settings),
-            write_only=True,
-            redis_options=redis_options,
+        event_publisher=EventPublisher(
+            redis_url=str(settings.redis_url), channel=get_event_channel(settings)
         ),
+        redis_backlog=RedisBacklog(),
     )
     configure_celery(settings)
 

@@ -1,5 +1,7 @@
 """Push tokens and the delivery of stored notifications."""
 
+import logging
+from collections.abc import Sequence
 from datetime import timedelta
 from uuid import UUID
 
@@ -8,7 +10,7 @@ from sqlalchemy.orm import Session
 
 from thirdhalf.auth.models import Login
 from thirdhalf.core.clock import get_now
-from thirdhalf.core.events import emit_event, get_user_room, publish_event
+from thirdhalf.core.events import emit_event, get_user_room
 from thirdhalf.core.runtime import get_services
 from thirdhalf.core.services import PushMessage
 from thirdhalf.notifications.models import Notification, NotificationPreference
@@ -21,6 +23,8 @@ IS_KIND_MUTED = exists().where(
     NotificationPreference.user_id == Notification.user_id,
     Notification.kind == any_(NotificationPreference.muted_kinds),
 )
+
+logger = logging.getLogger(__name__)
 
 
 class SocketPushSender:
@@ -36,8 +40,27 @@ def set_push_token(db: Session, *, login_id: UUID, push_token: str) -> None:
     db.execute(update(Login).where(Login.id == login_id).values(push_token=push_token))
 
 
+def push_notification(
+    notification: Notification, *, push_tokens: Sequence[str | None], is_muted: bool
+) -> None:
+    message = PushMessage.model_validate(notification, from_attributes=True)
+    if is_muted:
+        # The devices still update their badge and their local reminders.
+        rooms = [get_user_room(notification.user_id)]
+        emit_event(name="notification:silent", payload=message, rooms=rooms)
+    else:
+        get_services().push_sender.send_message(
+            user_id=notification.user_id,
+            push_tokens=[str(token) for token in push_tokens],
+            message=message,
+        )
+
+
 def push_next_batch(db: Session) -> int:
-    """Send the oldest unsent notifications that no other worker holds; return their count."""
+    """Send the oldest unsent notifications that no other worker holds; return their count.
+
+    A failure ends the batch, and the next run of the task resumes at the failed notification.
+    """
     token_array = (
         select(func.array_agg(Login.push_token))
         .where(Login.user_id == Notification.user_id, Login.push_token.is_not(None))
@@ -50,19 +73,14 @@ def push_next_batch(db: Session) -> int:
         .limit(PUSH_BATCH_SIZE)
         .with_for_update(of=Notification, skip_locked=True)
     ).all()
-    for notification, push_tokens, is_muted in rows:
+    for sent_count, (notification, push_tokens, is_muted) in enumerate(rows):
+        try:
+            push_notification(notification, push_tokens=push_tokens or [], is_muted=is_muted)
+        except Exception as error:
+            # Raising would roll back `pushed_at` of the notifications that were sent.
+            logger.warning("push %s failed with %s", notification.id, type(error).__name__)
+            return sent_count
         notification.pushed_at = get_now()
-        message = PushMessage.model_validate(notification, from_attributes=True)
-        if is_muted:
-            # The devices still update their badge and their local reminders.
-            rooms = [get_user_room(notification.user_id)]
-            publish_event(db, name="notification:silent", payload=message, rooms=rooms)
-            continue
-        get_services().push_sender.send_message(
-            user_id=notification.user_id,
-            push_tokens=[str(token) for token in push_tokens or []],
-            message=message,
-        )
     return len(rows)
 
 

@@ -4,6 +4,7 @@ from uuid import UUID
 import socketio
 from fastapi.concurrency import run_in_threadpool
 from pydantic import ValidationError
+from sqlalchemy.exc import SQLAlchemyError
 
 from thirdhalf.auth.tokens import authenticate_token
 from thirdhalf.core.errors import DomainError, UnauthorizedError
@@ -22,9 +23,12 @@ class SocketCredentials(Schema):
 
 
 def create_socket_app(settings: Settings) -> socketio.ASGIApp:
+    client_manager = ClientManager(
+        redis_url=str(settings.redis_url), channel=get_event_channel(settings)
+    )
     server = socketio.AsyncServer(
         async_mode="asgi",
-        client_manager=ClientManager(str(settings.redis_url), channel=get_event_channel(settings)),
+        client_manager=client_manager,
         # Long polling would require sticky sessions across processes.
         transports=["websocket"],
         # The credential is a bearer token, not a cookie, so the origin grants nothing.
@@ -38,9 +42,13 @@ def create_socket_app(settings: Settings) -> socketio.ASGIApp:
     async def connect_socket(socket_id: str, environ: object, auth: object = None) -> None:
         try:
             credentials = SocketCredentials.model_validate(auth)
+            await client_manager.wait_for_subscription()
             user = await run_in_threadpool(authenticate_token, credentials.token)
         except (ValidationError, UnauthorizedError) as error:
             raise socketio.exceptions.ConnectionRefusedError("invalid_token") from error
+        except (TimeoutError, SQLAlchemyError) as error:
+            # Socket.IO does not answer after any other exception, and the client would not retry.
+            raise socketio.exceptions.ConnectionRefusedError("events_unavailable") from error
         await server.save_session(socket_id, {"user_id": user.id})
         await server.enter_room(socket_id, get_user_room(user.id))
         await server.enter_room(socket_id, get_login_room(user.login_id))
@@ -59,6 +67,10 @@ def create_socket_app(settings: Settings) -> socketio.ASGIApp:
         except DomainError as error:
             await server.leave_room(socket_id, room_name)
             return {"error": error.code}
+        except SQLAlchemyError:
+            # The client joins its rooms again after reconnecting.
+            await server.disconnect(socket_id, ignore_queue=True)
+            return {"error": "events_unavailable"}
 
     async def leave_room(socket_id: str, payload: object = None) -> Acknowledgement:
         try:
