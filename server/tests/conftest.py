@@ -6,7 +6,6 @@ import time_machine
 from fastapi import FastAPI
 from fastapi.testclient import TestClient
 from hypothesis import settings as hypothesis_settings
-from sqlalchemy import text
 
 from dev import identity_provider
 from dev.databases import prepare_database
@@ -15,9 +14,9 @@ from dev.settings import load_dev_settings
 from tests.support.clients import Guest, create_user
 from tests.support.fakes import RecordingMailSender, RecordingPushSender
 from tests.support.servers import serve_app
+from tests.support.snapshots import clear_stored_data
 from thirdhalf.core.celery_app import celery_app
-from thirdhalf.core.database import open_transaction
-from thirdhalf.core.models import Model
+from thirdhalf.core.rate_limits import get_rate_limiter
 from thirdhalf.main import create_app
 
 hypothesis_settings.register_profile("seeded", derandomize=True, database=None, deadline=None)
@@ -61,13 +60,10 @@ def app(settings, services):
 
 @pytest.fixture(autouse=True)
 def reset_state(app, services):
+    get_rate_limiter.cache_clear()
     services.push_sender.deliveries.clear()
     services.mail_sender.messages.clear()
-    services.file_storage.delete([item["path"] for item in services.file_storage.list().collect()])
-    # A single statement checks the foreign keys once, at its end, and is faster than TRUNCATE.
-    deletions = [f"deleted_{name} AS (DELETE FROM {name})" for name in Model.metadata.tables]
-    with open_transaction() as db:
-        db.execute(text(f"WITH {', '.join(deletions)} SELECT 1"))
+    clear_stored_data()
 
 
 @pytest.fixture(autouse=True)

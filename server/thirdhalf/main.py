@@ -8,8 +8,10 @@ import thirdhalf.models  # noqa: F401
 from thirdhalf.account_data.routes import router as account_data_router
 from thirdhalf.auth.routes import router as auth_router
 from thirdhalf.chat.routes import router as chat_router
+from thirdhalf.core.body_limit import BodyLimitMiddleware
 from thirdhalf.core.error_handlers import ErrorBody, add_error_handlers
 from thirdhalf.core.health import router as health_router
+from thirdhalf.core.log_redaction import configure_log_redaction
 from thirdhalf.core.runtime import configure_runtime
 from thirdhalf.core.services import Services
 from thirdhalf.core.settings import Settings
@@ -25,6 +27,7 @@ from thirdhalf.sessions.routes import router as sessions_router
 from thirdhalf.sockets.server import create_socket_app
 from thirdhalf.web_pages.account_routes import router as account_page_router
 from thirdhalf.web_pages.app_link_routes import router as app_link_page_router
+from thirdhalf.web_pages.error_pages import render_error
 from thirdhalf.web_pages.guest_link_routes import router as guest_link_page_router
 from thirdhalf.web_pages.information_routes import router as information_page_router
 from thirdhalf.web_pages.rendering import static_files
@@ -55,6 +58,7 @@ page_router.include_router(app_link_page_router)
 
 
 def create_app(settings: Settings, services: Services) -> FastAPI:
+    configure_log_redaction()
     configure_runtime(settings, services)
     app = FastAPI(
         title="Third Half",
@@ -64,7 +68,8 @@ def create_app(settings: Settings, services: Services) -> FastAPI:
         redoc_url=None,
         generate_unique_id_function=lambda route: to_camel(route.name),
     )
-    add_error_handlers(app)
+    add_error_handlers(app, render_error=render_error)
+    app.add_middleware(BodyLimitMiddleware)
     app.add_middleware(GZipMiddleware, compresslevel=5)
     app.include_router(api_router)
     app.include_router(page_router)

@@ -6,9 +6,9 @@ import uvicorn
 
 
 @contextmanager
-def serve_app(app):
+def serve_app(app, *, log_level="warning"):
     """Serve the ASGI `app` on a free loopback port and yield its base URL."""
-    server = uvicorn.Server(uvicorn.Config(app, log_level="warning", timeout_graceful_shutdown=1))
+    server = uvicorn.Server(uvicorn.Config(app, log_level=log_level, timeout_graceful_shutdown=1))
     with socket.create_server(("127.0.0.1", 0)) as listener:
         thread = threading.Thread(target=server.run, args=([listener],), daemon=True)
         thread.start()

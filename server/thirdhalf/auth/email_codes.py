@@ -2,6 +2,7 @@
 
 import hashlib
 import hmac
+import math
 import secrets
 from datetime import timedelta
 from uuid import UUID
@@ -9,9 +10,9 @@ from uuid import UUID
 from sqlalchemy.orm import Session
 
 from thirdhalf.auth.accounts import acquire_advisory_lock
-from thirdhalf.auth.errors import CodeLimitError
 from thirdhalf.auth.models import CodePurpose, EmailCode
 from thirdhalf.core.clock import get_now
+from thirdhalf.core.errors import RateLimitError
 from thirdhalf.core.runtime import get_settings
 from thirdhalf.core.services import MailMessage
 from thirdhalf.mail.queue import queue_mail
@@ -57,7 +58,9 @@ def send_code(db: Session, *, user_id: UUID, email: str, purpose: CodePurpose) -
         email_code.issue_count = 0
         email_code.window_started_at = now
     elif email_code.issue_count >= MAX_ISSUE_COUNT:
-        raise CodeLimitError("too_many_codes", f"{MAX_ISSUE_COUNT} codes were sent within a day")
+        remaining_time = email_code.window_started_at + ISSUE_WINDOW - now
+        reason = f"{MAX_ISSUE_COUNT} codes were sent within a day"
+        raise RateLimitError("too_many_codes", reason, math.ceil(remaining_time.total_seconds()))
 
     code = f"{secrets.randbelow(1_000_000):06}"
     email_code.code_hash = hash_code(user_id=user_id, code=code)

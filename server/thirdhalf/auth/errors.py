@@ -1,10 +1,6 @@
 from thirdhalf.core.errors import DomainError, InvalidInputError, UnauthorizedError
 
 
-class CodeLimitError(DomainError):
-    status = 429
-
-
 class ProviderUnavailableError(DomainError):
     status = 503
 

@@ -6,18 +6,18 @@ from sqlalchemy.orm import Session
 
 from thirdhalf.auth.accounts import find_user_by_email
 from thirdhalf.auth.email_codes import consume_code, send_code
-from thirdhalf.auth.errors import CodeLimitError
 from thirdhalf.auth.models import CodePurpose
 from thirdhalf.auth.passwords import set_password
 from thirdhalf.auth.tokens import revoke_all_tokens
 from thirdhalf.core.clock import get_now
+from thirdhalf.core.errors import RateLimitError
 from thirdhalf.users.models import User
 
 
 def send_reset_code(db: Session, *, email: str) -> None:
     user = find_user_by_email(db, email=email)
     if user is not None:
-        with suppress(CodeLimitError):
+        with suppress(RateLimitError):
             send_code(db, user_id=user.id, email=email, purpose=CodePurpose.PASSWORD_RESET)
 
 

@@ -21,7 +21,17 @@ from thirdhalf.auth.schemas import (
     RegisterRequest,
     ResetCodeRequest,
 )
+from thirdhalf.core.client_address import ClientAddress
 from thirdhalf.core.database import open_transaction
+from thirdhalf.core.rate_limits import (
+    EMAILS_PER_ADDRESS,
+    REGISTRATIONS_PER_ADDRESS,
+    SIGN_INS_PER_ADDRESS,
+    SIGN_INS_PER_EMAIL,
+    SIGN_INS_PER_EMAIL_AND_ADDRESS,
+    enforce_rate_limit,
+    reset_rate_limit,
+)
 from thirdhalf.core.runtime import get_services
 from thirdhalf.users.models import User
 from thirdhalf.users.schemas import Account, build_account
@@ -30,17 +40,25 @@ router = APIRouter(prefix="/auth", tags=["auth"])
 
 
 @router.post("/register", status_code=201)
-def register_user(body: RegisterRequest) -> AuthResponse:
+def register_user(body: RegisterRequest, client_address: ClientAddress) -> AuthResponse:
+    enforce_rate_limit(REGISTRATIONS_PER_ADDRESS, client_address)
     with open_transaction() as db:
         user = passwords.create_password_user(db, email=body.email, password=body.password)
         return sign_in_user(db, user=user)
 
 
 @router.post("/login")
-def log_in_user(body: LoginRequest) -> AuthResponse:
+def log_in_user(body: LoginRequest, client_address: ClientAddress) -> AuthResponse:
+    enforce_rate_limit(SIGN_INS_PER_ADDRESS, client_address)
+    # In this order, one address cannot use up the limit of somebody else's email.
+    enforce_rate_limit(SIGN_INS_PER_EMAIL_AND_ADDRESS, body.email, client_address)
+    enforce_rate_limit(SIGN_INS_PER_EMAIL, body.email)
     with open_transaction() as db:
         user = passwords.authenticate_password(db, email=body.email, password=body.password)
-        return sign_in_user(db, user=user)
+        response = sign_in_user(db, user=user)
+    reset_rate_limit(SIGN_INS_PER_EMAIL_AND_ADDRESS, body.email, client_address)
+    reset_rate_limit(SIGN_INS_PER_EMAIL, body.email)
+    return response
 
 
 @router.post("/logout", status_code=204)
@@ -55,7 +73,10 @@ def issue_nonce() -> NonceResponse:
 
 
 @router.post("/provider-login")
-def log_in_with_provider(body: ProviderSignInRequest) -> AuthResponse:
+def log_in_with_provider(
+    body: ProviderSignInRequest, client_address: ClientAddress
+) -> AuthResponse:
+    enforce_rate_limit(SIGN_INS_PER_ADDRESS, client_address)
     # The provider is called first, so that no transaction waits for it.
     verifier = get_services().identity_verifiers[body.provider]
     claims = verifier.verify_token(body.id_token, nonce=body.nonce)
@@ -70,7 +91,8 @@ def log_in_with_provider(body: ProviderSignInRequest) -> AuthResponse:
 
 
 @router.post("/email-verification/code", status_code=204)
-def send_verification_code(user: SignedInUser) -> None:
+def send_verification_code(user: SignedInUser, client_address: ClientAddress) -> None:
+    enforce_rate_limit(EMAILS_PER_ADDRESS, client_address)
     with open_transaction() as db:
         email_verification.send_verification_code(db, user_id=user.id)
 
@@ -85,13 +107,15 @@ def verify_email(body: EmailVerificationRequest, user: SignedInUser) -> Account:
 
 
 @router.post("/password-reset/code", status_code=204)
-def send_reset_code(body: ResetCodeRequest) -> None:
+def send_reset_code(body: ResetCodeRequest, client_address: ClientAddress) -> None:
+    enforce_rate_limit(EMAILS_PER_ADDRESS, client_address)
     with open_transaction() as db:
         password_reset.send_reset_code(db, email=body.email)
 
 
 @router.post("/password-reset")
-def reset_password(body: PasswordResetRequest) -> AuthResponse:
+def reset_password(body: PasswordResetRequest, client_address: ClientAddress) -> AuthResponse:
+    enforce_rate_limit(SIGN_INS_PER_ADDRESS, client_address)
     with open_transaction() as db:
         user = password_reset.reset_password(
             db, email=body.email, code=body.code, password=body.password

@@ -11,6 +11,7 @@ class DomainError(Exception):
         self.code = code
         self.message = message
         self.field = field
+        self.headers: dict[str, str] = {}
 
 
 class UnauthorizedError(DomainError):
@@ -31,3 +32,11 @@ class ConflictError(DomainError):
 
 class InvalidInputError(DomainError):
     status = 422
+
+
+class RateLimitError(DomainError):
+    status = 429
+
+    def __init__(self, code: str, message: str, retry_after_seconds: int) -> None:
+        super().__init__(code, message)
+        self.headers["Retry-After"] = str(retry_after_seconds)

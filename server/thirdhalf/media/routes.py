@@ -5,12 +5,14 @@ from typing import Annotated
 from uuid import UUID
 
 from fastapi import APIRouter, Header, Request
+from fastapi.concurrency import run_in_threadpool
 from fastapi.responses import StreamingResponse
 
 from thirdhalf.auth.dependencies import SignedInUser
 from thirdhalf.core.clock import get_now
 from thirdhalf.core.database import open_transaction
 from thirdhalf.core.errors import ForbiddenError
+from thirdhalf.core.rate_limits import UPLOADS_PER_USER, enforce_rate_limit
 from thirdhalf.core.url_signing import MediaVariant, compute_media_signature
 from thirdhalf.media import downloads
 from thirdhalf.media.schemas import MediaDetail, build_media_detail
@@ -25,6 +27,7 @@ router = APIRouter(prefix="/media", tags=["media"])
 
 @router.post("", status_code=201, openapi_extra={"requestBody": OPENAPI_REQUEST_BODY})
 async def upload_media(request: Request, user: SignedInUser) -> MediaDetail:
+    await run_in_threadpool(enforce_rate_limit, UPLOADS_PER_USER, user.id)
     async with open_upload(request) as (upload, media_type):
         conversion = conversion_executor.submit(
             store_upload, upload.file, media_type=media_type, owner_id=user.id

@@ -4,9 +4,10 @@ from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
 from fastapi import Request
-from starlette.datastructures import UploadFile
-from starlette.types import Message
+from starlette.datastructures import FormData, UploadFile
+from starlette.requests import ClientDisconnect
 
+from thirdhalf.core.body_limit import BodyTooLargeError, set_body_limit
 from thirdhalf.core.errors import InvalidInputError
 from thirdhalf.media.limits import MAX_SIZE_BYTES, ContentTooLargeError, check_size
 from thirdhalf.media.models import MediaType
@@ -29,33 +30,24 @@ OPENAPI_REQUEST_BODY = {
 }
 
 
-def check_body_size(size_bytes: int) -> None:
-    if size_bytes > MAX_BODY_BYTES:
-        raise ContentTooLargeError("upload_too_large", f"body exceeds {MAX_BODY_BYTES} bytes")
-
-
-def limit_body_size(request: Request) -> Request:
-    check_body_size(int(request.headers.get("content-length", 0)))
-    received_bytes = 0
-
-    async def receive_message() -> Message:
-        nonlocal received_bytes
-        message = await request.receive()
-        if message["type"] == "http.disconnect":
-            raise InvalidInputError("upload_incomplete", "client disconnected during the upload")
-        received_bytes += len(message.get("body", b""))
-        check_body_size(received_bytes)
-        return message
-
-    return Request(request.scope, receive_message)
+async def read_form(request: Request) -> FormData:
+    set_body_limit(request, max_bytes=MAX_BODY_BYTES)
+    try:
+        return await request.form(
+            max_files=1, max_fields=MAX_FIELD_COUNT, max_part_size=MAX_FIELD_BYTES
+        )
+    except BodyTooLargeError as error:
+        raise ContentTooLargeError("upload_too_large", error.detail) from error
+    except ClientDisconnect as error:
+        message = "client disconnected during the upload"
+        raise InvalidInputError("upload_incomplete", message) from error
 
 
 @asynccontextmanager
 async def open_upload(request: Request) -> AsyncIterator[tuple[UploadFile, MediaType]]:
     """Spool the body to a temporary file, and yield the validated `file` and `type` fields."""
-    async with limit_body_size(request).form(
-        max_files=1, max_fields=MAX_FIELD_COUNT, max_part_size=MAX_FIELD_BYTES
-    ) as form:
+    form = await read_form(request)
+    try:
         file, type_name = form.get("file"), str(form.get("type"))
         if not isinstance(file, UploadFile):
             raise InvalidInputError("invalid_input", "file must be a multipart file", field="file")
@@ -65,3 +57,5 @@ async def open_upload(request: Request) -> AsyncIterator[tuple[UploadFile, Media
         media_type = MediaType(type_name)
         check_size(media_type, file.size or 0)
         yield file, media_type
+    finally:
+        await form.close()

@@ -8,8 +8,10 @@ from pydantic import TypeAdapter, ValidationError
 from thirdhalf.account_data.deletion import delete_account
 from thirdhalf.account_data.deletion_links import get_linked_user, send_deletion_links
 from thirdhalf.auth.schemas import Email
+from thirdhalf.core.client_address import ClientAddress
 from thirdhalf.core.database import open_transaction
 from thirdhalf.core.errors import DomainError
+from thirdhalf.core.rate_limits import enforce_mail_limits
 from thirdhalf.web_pages.rendering import render_page
 
 CONFIRMATION_TEXT = "DELETE"
@@ -45,11 +47,12 @@ def get_request_page() -> Response:
 
 
 @router.post("")
-def request_deletion_link(email: FormText = "") -> Response:
+def request_deletion_link(client_address: ClientAddress, email: FormText = "") -> Response:
     try:
         address = EMAIL_ADAPTER.validate_python(email)
     except ValidationError:
         return render_page("account_deletion/request.html", status=422, rejected_email=email)
+    enforce_mail_limits(client_address=client_address, recipient=address)
     with open_transaction() as db:
         send_deletion_links(db, email=address)
     return render_page("account_deletion/link_sent.html")

@@ -8,6 +8,11 @@ from sqlalchemy.orm import Session
 
 from thirdhalf.auth.schemas import Email
 from thirdhalf.core.errors import InvalidInputError, NotFoundError
+from thirdhalf.core.rate_limits import (
+    ANSWERS_PER_SESSION_AND_ADDRESS,
+    enforce_mail_limits,
+    enforce_rate_limit,
+)
 from thirdhalf.core.schemas import Schema
 from thirdhalf.sessions.access import require_status
 from thirdhalf.sessions.attendance import set_own_attendance
@@ -17,6 +22,7 @@ from thirdhalf.sessions.guests import NameChange, identify_guest
 from thirdhalf.sessions.models import Participant, SessionStatus, SportSession
 from thirdhalf.sessions.participants import leave_session
 from thirdhalf.sessions.restaurant_votes import set_restaurant_vote
+from thirdhalf.sessions.share_codes import parse_share_code
 from thirdhalf.sessions.slot_votes import set_slot_votes
 
 EMAIL_ADAPTER: TypeAdapter[str] = TypeAdapter(Email)
@@ -26,6 +32,10 @@ class GuestForm(Schema):
     """A form of a guest whom the browser already holds."""
 
     participant_id: UUID | None = None
+
+    def enforce_limits(self, *, share_code: str, client_address: str) -> None:
+        code = parse_share_code(share_code)
+        enforce_rate_limit(ANSWERS_PER_SESSION_AND_ADDRESS, code, client_address)
 
     def resolve_guest(self, db: Session, session: SportSession, guest_token: str) -> Participant:
         own_guests = list_own_guests(db, session_id=session.id, guest_token=guest_token)
@@ -91,12 +101,19 @@ class EmailForm(GuestForm):
     # An empty value ends the updates.
     email: str = ""
 
-    def apply_changes(self, db: Session, session: SportSession, guest: Participant) -> None:
+    def parse_email(self) -> str:
         try:
-            email = self.email and EMAIL_ADAPTER.validate_python(self.email)
+            return self.email and EMAIL_ADAPTER.validate_python(self.email)
         except ValidationError as error:
             raise InvalidInputError("email_invalid", "email is not an address") from error
-        set_guest_email(db, session=session, guest=guest, email=email)
+
+    def enforce_limits(self, *, share_code: str, client_address: str) -> None:
+        super().enforce_limits(share_code=share_code, client_address=client_address)
+        if email := self.parse_email():
+            enforce_mail_limits(client_address=client_address, recipient=email)
+
+    def apply_changes(self, db: Session, session: SportSession, guest: Participant) -> None:
+        set_guest_email(db, session=session, guest=guest, email=self.parse_email())
 
 
 class DeletionForm(GuestForm):

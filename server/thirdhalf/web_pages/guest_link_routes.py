@@ -13,9 +13,9 @@ from thirdhalf.sessions.guest_mail import resolve_subscription_token
 from thirdhalf.sessions.guest_tokens import add_guest_browser
 from thirdhalf.sessions.models import Participant, SportSession
 from thirdhalf.web_pages.guest_cookie import GuestToken, set_guest_cookie
-from thirdhalf.web_pages.rendering import PageRoute, render_page
+from thirdhalf.web_pages.rendering import render_page
 
-router = APIRouter(route_class=PageRoute)
+router = APIRouter()
 
 
 def redirect_to_session(db: Session, *, guest_id: UUID, guest_token: str) -> Response:

@@ -3,18 +3,13 @@
 import base64
 import hashlib
 import json
-from collections.abc import Callable, Coroutine
 from pathlib import Path
-from typing import Any
 
-from fastapi import Request, Response
 from fastapi.responses import HTMLResponse
-from fastapi.routing import APIRoute
 from fastapi.staticfiles import StaticFiles
 from jinja2 import Environment, FileSystemLoader, StrictUndefined
 from markupsafe import Markup
 
-from thirdhalf.core.errors import NotFoundError
 from thirdhalf.core.runtime import get_settings
 from thirdhalf.sessions.slot_times import format_day
 
@@ -55,18 +50,3 @@ environment.globals.update(
 def render_page(template_name: str, *, status: int = 200, **context: object) -> HTMLResponse:
     html = environment.get_template(template_name).render(settings=get_settings(), **context)
     return HTMLResponse(html, status_code=status, headers=PAGE_HEADERS)
-
-
-class PageRoute(APIRoute):
-    """A route that answers an unknown or expired link with a page instead of JSON."""
-
-    def get_route_handler(self) -> Callable[[Request], Coroutine[Any, Any, Response]]:
-        handle_request = super().get_route_handler()
-
-        async def handle_page_request(request: Request) -> Response:
-            try:
-                return await handle_request(request)
-            except NotFoundError:
-                return render_page("not_found.html", status=404)
-
-        return handle_page_request

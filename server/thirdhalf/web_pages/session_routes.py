@@ -1,12 +1,14 @@
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Form, Query, Response
+from fastapi import APIRouter, Depends, Form, Query, Response
 from fastapi.responses import RedirectResponse
 
+from thirdhalf.core.client_address import ClientAddress
 from thirdhalf.core.clock import get_now
 from thirdhalf.core.database import open_transaction
 from thirdhalf.core.errors import DomainError
+from thirdhalf.core.guess_limit import limit_share_code_guesses
 from thirdhalf.sessions.access import get_session_for_update
 from thirdhalf.sessions.calendar_file import render_calendar_file
 from thirdhalf.sessions.share_codes import resolve_share_code
@@ -19,10 +21,10 @@ from thirdhalf.web_pages.guest_forms import (
     RestaurantVoteForm,
     SlotVotesForm,
 )
-from thirdhalf.web_pages.rendering import PAGE_HEADERS, PageRoute, render_page
+from thirdhalf.web_pages.rendering import PAGE_HEADERS, render_page
 from thirdhalf.web_pages.session_view import load_session_view
 
-router = APIRouter(prefix="/s/{share_code}", route_class=PageRoute)
+router = APIRouter(prefix="/s/{share_code}", dependencies=[Depends(limit_share_code_guesses)])
 
 
 def render_session_page(
@@ -45,13 +47,18 @@ def render_session_page(
         rejected_form=rejected_form,
         error_code=error.code if error else None,
     )
+    if error:
+        response.headers.update(error.headers)
     set_guest_cookie(response, guest_token)
     return response
 
 
-def submit_form(form: GuestForm, *, share_code: str, guest_token: str) -> Response:
+def submit_form(
+    form: GuestForm, *, share_code: str, guest_token: str, client_address: str
+) -> Response:
     """Redirect to the page, or render it with the error and the rejected values."""
     try:
+        form.enforce_limits(share_code=share_code, client_address=client_address)
         with open_transaction() as db:
             session = get_session_for_update(db, session_id=resolve_share_code(db, text=share_code))
             guest = form.resolve_guest(db, session, guest_token)
@@ -84,37 +91,52 @@ def get_session_page(
 
 @router.post("/slot-votes")
 def submit_slot_votes(
-    share_code: str, form: Annotated[SlotVotesForm, Form()], guest_token: GuestToken
+    share_code: str,
+    form: Annotated[SlotVotesForm, Form()],
+    guest_token: GuestToken,
+    address: ClientAddress,
 ) -> Response:
-    return submit_form(form, share_code=share_code, guest_token=guest_token)
+    return submit_form(form, share_code=share_code, guest_token=guest_token, client_address=address)
 
 
 @router.post("/attendance")
 def submit_attendance(
-    share_code: str, form: Annotated[AttendanceForm, Form()], guest_token: GuestToken
+    share_code: str,
+    form: Annotated[AttendanceForm, Form()],
+    guest_token: GuestToken,
+    address: ClientAddress,
 ) -> Response:
-    return submit_form(form, share_code=share_code, guest_token=guest_token)
+    return submit_form(form, share_code=share_code, guest_token=guest_token, client_address=address)
 
 
 @router.post("/restaurant-vote")
 def submit_restaurant_vote(
-    share_code: str, form: Annotated[RestaurantVoteForm, Form()], guest_token: GuestToken
+    share_code: str,
+    form: Annotated[RestaurantVoteForm, Form()],
+    guest_token: GuestToken,
+    address: ClientAddress,
 ) -> Response:
-    return submit_form(form, share_code=share_code, guest_token=guest_token)
+    return submit_form(form, share_code=share_code, guest_token=guest_token, client_address=address)
 
 
 @router.post("/email")
 def submit_email(
-    share_code: str, form: Annotated[EmailForm, Form()], guest_token: GuestToken
+    share_code: str,
+    form: Annotated[EmailForm, Form()],
+    guest_token: GuestToken,
+    address: ClientAddress,
 ) -> Response:
-    return submit_form(form, share_code=share_code, guest_token=guest_token)
+    return submit_form(form, share_code=share_code, guest_token=guest_token, client_address=address)
 
 
 @router.post("/deletion")
 def submit_deletion(
-    share_code: str, form: Annotated[DeletionForm, Form()], guest_token: GuestToken
+    share_code: str,
+    form: Annotated[DeletionForm, Form()],
+    guest_token: GuestToken,
+    address: ClientAddress,
 ) -> Response:
-    return submit_form(form, share_code=share_code, guest_token=guest_token)
+    return submit_form(form, share_code=share_code, guest_token=guest_token, client_address=address)
 
 
 @router.get("/event.ics")

@@ -16,4 +16,9 @@
   "option_not_found": "The restaurants have changed. Pick yours again.",
   "participant_not_found": "Your earlier answer was removed. Answer again first.",
   "too_many_participants": "This session can't take any more people.",
+  "too_many_answers": "A lot of answers came from this network, so that one wasn't saved. Try again in 5 minutes.",
+} %}
+{% set email_errors = {
+  "email_invalid": "Enter an email like name@example.com.",
+  "too_many_emails": "We've sent a lot of emails just now. Check your inbox, or try again in an hour.",
 } %}

@@ -1,6 +1,7 @@
+{% from "error_messages.html" import email_errors %}
 {% from "macros.html" import render_icon %}
 {% if view.subscription or view.is_open %}
-<details class="panel"{{ " open" if error_code == "email_invalid" else "" }}>
+<details class="panel"{{ " open" if error_code in email_errors else "" }}>
   <summary class="panel-summary">
     {{ render_icon("email-fast-outline") }}
     <span>
@@ -17,12 +18,12 @@
   {# The stored address is never displayed: the organiser can open any guest's page by personal link. #}
   <form class="stack" method="post" action="/s/{{ view.share_code }}/email">
     <input type="hidden" name="participantId" value="{{ view.guest.id }}">
-    {% if view.subscription %}
+    {% if view.subscription and error_code not in email_errors %}
     <button class="button">Remove my address</button>
     {% else %}
     <input class="text-field" type="email" name="email" aria-label="Email" placeholder="you@example.com" autocomplete="email" required
-      value="{{ rejected_form.email if error_code == 'email_invalid' else '' }}">
-    {% if error_code == "email_invalid" %}<p class="field-error" role="alert">Enter an email like name@example.com.</p>{% endif %}
+      value="{{ rejected_form.email if error_code in email_errors else '' }}">
+    {% if error_code in email_errors %}<p class="field-error" role="alert">{{ email_errors[error_code] }}</p>{% endif %}
     <button class="button primary">Email me</button>
     <p class="secondary small">Nobody in the group sees your address.</p>
     {% endif %}

@@ -1,7 +1,7 @@
 {% extends "base.html" %}
 {% from "macros.html" import render_brand %}
 {% block body %}
-<div id="page" data-layout="prompt">
+<div id="page" data-layout="{% block layout %}prompt{% endblock %}">
   <header class="plain-header"><h1>{{ render_brand() }}</h1></header>
   <main>{% block prompt %}{% endblock %}</main>
 </div>

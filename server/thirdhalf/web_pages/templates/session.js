@@ -95,7 +95,7 @@ async function fetchPage(url, options) {
     });
     return new DOMParser()
       .parseFromString(await response.text(), 'text/html')
-      .getElementById('page');
+      .querySelector('#page:not([data-layout=error])');
   } catch {
     return null;
   }
