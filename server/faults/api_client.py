@@ -10,6 +10,8 @@ from tests.support.clients import build_session_body, build_slots, get_slot_ids
 
 HELSINKI_SPOT = {"spotLat": 60.1699, "spotLon": 24.9384}
 REQUEST_TIMEOUT_SECONDS = 10
+# Less than the reminder's lead time, so the reminder is due once the session is locked.
+IMMINENT_LEAD_TIME = timedelta(minutes=90)
 
 
 class ApiClient(httpx2.Client):

@@ -1,5 +1,6 @@
 """PostgreSQL, Redis and SMTP servers on free loopback ports, with temporary data."""
 
+import asyncio
 import email
 import email.policy
 import os
@@ -68,8 +69,14 @@ def run_redis(*, port, log_directory):
 class Mailbox:
     def __init__(self):
         self.messages = []
+        self.is_stalling = False
+        self.stalled_count = 0
 
     async def handle_DATA(self, server, session, envelope):  # noqa: N802
+        if self.is_stalling:
+            self.stalled_count += 1
+            # aiosmtpd cancels the handler when the client disconnects.
+            await asyncio.Event().wait()
         self.messages.append(email.message_from_bytes(envelope.content, policy=email.policy.SMTP))
         return "250 OK"
 

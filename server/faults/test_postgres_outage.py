@@ -21,3 +21,10 @@ def test_health_check_reports_the_outage(deployment, organiser):
         response = organiser.get("/health")
 
     assert response.is_server_error
+
+
+def test_first_request_after_a_restart_succeeds(deployment, organiser):
+    with deployment.postgres.simulate_crash():
+        pass
+
+    assert organiser.get("/me").status_code == 200

@@ -5,6 +5,7 @@ import pytest
 
 from faults.api_client import post_guest_vote
 from faults.processes import wait_until
+from tests.support.chat import send_message
 from tests.support.clients import get_slot_ids
 
 
@@ -31,6 +32,13 @@ def test_guest_votes_promptly(simulate_outage, deployment, organiser, session):
 
         assert organiser.get_vote_counts(session) == [1, 0]
     assert response.elapsed.total_seconds() < 4
+
+
+def test_messages_are_sent_promptly(simulate_outage, member, session):
+    with simulate_outage():
+        responses = [send_message(member, session, "Hi").raise_for_status() for _ in range(9)]
+
+    assert statistics.median(response.elapsed.total_seconds() for response in responses) < 0.5
 
 
 def test_socket_learns_of_a_vote_from_the_outage(
@@ -71,6 +79,19 @@ def test_idle_subscription_is_not_taken_for_an_outage(organiser, open_socket):
     time.sleep(12)
 
     assert (socket.is_connected, socket.connection_count) == (True, 1)
+
+
+def test_every_worker_schedules_and_runs_tasks_afterwards(simulate_outage, deployment):
+    with simulate_outage():
+        # Longer than the shortest task interval, so each scheduler fails to publish.
+        time.sleep(17)
+    log_offsets = {worker.log_path: worker.log_path.stat().st_size for worker in deployment.workers}
+
+    def has_every_worker_logged(text):
+        return all(text in path.read_bytes()[offset:] for path, offset in log_offsets.items())
+
+    assert wait_until(lambda: has_every_worker_logged(b"Sending due task"))
+    assert wait_until(lambda: has_every_worker_logged(b"succeeded in"))
 
 
 def test_notification_from_the_outage_alerts_afterwards(

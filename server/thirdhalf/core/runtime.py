@@ -43,6 +43,8 @@ def configure_runtime(settings: Settings, services: Services) -> None:
             build_driver_url(str(settings.database_url)),
             pool_size=DATABASE_POOL_SIZE,
             max_overflow=0,
+            # Without the ping, the first request after a database restart fails in each process.
+            pool_pre_ping=True,
             hide_parameters=True,
             connect_args={
                 "options": "-c timezone=UTC",
