@@ -31,4 +31,4 @@ def test_invalid_profile_link_is_explained(client, user_id):
     page = client.get(f"/u/{user_id}")
 
     assert page.status_code == 404
-    assert "This profile isn't available" in page.text
+    assert "This profile isn&#39;t available" in page.text

@@ -25,6 +25,7 @@ def render_error(request: Request, description: ErrorDescription) -> Response:
         "not_found.html" if description.status == 404 else "error.html",
         status=description.status,
         error_status=description.status,
+        can_reload=request.method == "GET" and description.status in (429, 500, 503),
         retry_after_minutes=math.ceil(int(description.headers.get("Retry-After", 0)) / 60),
     )
     response.headers.update(description.headers)

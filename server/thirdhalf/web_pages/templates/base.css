@@ -54,6 +54,9 @@
   min-width: 0;
 }
 body {
+  display: flex;
+  flex-direction: column;
+  min-height: 100svh;
   max-width: 480px;
   margin: auto;
   background: var(--background);
@@ -68,7 +71,16 @@ body {
 main {
   display: grid;
   gap: 20px;
-  padding: 16px 16px 32px;
+  padding: 16px;
+}
+footer {
+  margin-top: auto;
+  padding-bottom: 8px;
+  text-align: center;
+}
+footer .link {
+  margin: 0;
+  padding: 0 8px;
 }
 h1 {
   font-size: 1.5rem;
@@ -162,6 +174,9 @@ a:active {
   font-weight: 600;
   text-decoration: none;
 }
+.link.secondary {
+  color: var(--secondary);
+}
 .text-field {
   width: 100%;
   min-height: 50px;
@@ -196,7 +211,7 @@ a:active {
   display: grid;
   justify-items: center;
   gap: 8px;
-  padding: 48px 16px;
+  padding: 48px 16px 8px;
   text-align: center;
 }
 .empty-icon {
@@ -206,8 +221,8 @@ a:active {
   height: 88px;
   margin-bottom: 8px;
   border-radius: 50%;
-  background: var(--inset);
-  color: var(--secondary);
+  background: var(--selected);
+  color: var(--accent);
   font-size: 32px;
 }
 @media (prefers-reduced-motion: reduce) {

@@ -13,5 +13,10 @@
 </head>
 <body>
 {% block body %}{% endblock %}
+<footer class="small">
+  <a class="link secondary" href="/support">Support</a>
+  <a class="link secondary" href="/privacy">Privacy</a>
+  <a class="link secondary" href="/terms">Terms</a>
+</footer>
 </body>
 </html>

@@ -8,11 +8,12 @@
   {% if error_status == 429 %}
   Take a short break, and try again in {{ "a minute" if retry_after_minutes <= 1 else retry_after_minutes ~ " minutes" }}.
   {% elif error_status >= 500 %}
-  Something went wrong on our side. Reload this page in a moment.
+  Something went wrong on our side. Try again in a moment.
   {% elif error_status == 413 %}
   That was more text than we can take. Go back, shorten it and try again.
   {% else %}
   Open the link you were sent again, and check that you copied all of it.
   {% endif %}
 {% endcall %}
+{% if can_reload %}<a class="button primary" href="">Try again</a>{% endif %}
 {% endblock %}

@@ -32,10 +32,10 @@
 {%- endfor %}
 {%- endmacro %}
 
-{% macro render_empty_state(icon_name, title) -%}
+{% macro render_empty_state(icon_name, title, heading_level=1) -%}
 <section class="empty-state">
   <span class="empty-icon">{{ render_icon(icon_name) }}</span>
-  <h2>{{ title }}</h2>
+  <h{{ heading_level }}>{{ title }}</h{{ heading_level }}>
   <p class="secondary">{{ caller() }}</p>
 </section>
 {%- endmacro %}

@@ -2,7 +2,7 @@
 {% from "macros.html" import render_brand %}
 {% block body %}
 <div id="page" data-layout="{% block layout %}prompt{% endblock %}">
-  <header class="plain-header"><h1>{{ render_brand() }}</h1></header>
+  <header class="plain-header">{{ render_brand() }}</header>
   <main>{% block prompt %}{% endblock %}</main>
 </div>
 {% endblock %}

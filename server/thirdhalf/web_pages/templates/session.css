@@ -25,6 +25,9 @@ nav {
   background: var(--sport);
   color: #ffffff;
 }
+.hero + main .empty-state {
+  padding-block: 24px;
+}
 .hero nav {
   margin-bottom: 20px;
 }
@@ -35,6 +38,17 @@ nav {
   font-size: 2.25rem;
   line-height: 1.15;
   letter-spacing: -0.02em;
+}
+.hero .long-title {
+  margin: 2px 0 6px;
+  font-size: 1.75rem;
+}
+.note {
+  width: fit-content;
+  margin-top: 10px;
+  padding: 8px 12px;
+  border-radius: 12px;
+  background: rgb(0 0 0 / 25%);
 }
 .spot {
   display: flex;
@@ -106,6 +120,9 @@ nav {
 .install h2 {
   font-size: 1rem;
 }
+.install .link {
+  margin-bottom: -10px;
+}
 .install b {
   color: var(--text);
   letter-spacing: 0.05em;
@@ -136,8 +153,8 @@ summary {
 summary::-webkit-details-marker {
   display: none;
 }
-.link.secondary {
-  color: var(--secondary);
+[open] > summary > .icon:last-child {
+  transform: rotate(90deg);
 }
 .panel {
   padding: 14px;
@@ -147,6 +164,10 @@ summary::-webkit-details-marker {
 }
 .panel .text-field {
   background: var(--card);
+}
+.panel .field-error,
+.panel > .button-row {
+  margin-top: 0;
 }
 .panel > details {
   margin: -8px 0;

@@ -30,8 +30,9 @@
     {{ render_court(view.style) }}
     <div id="summary" data-region>
       <p><bdi>{{ session.organiser_name }}</bdi> {{ "invited" if session.status == "cancelled" else "invites" }} you to</p>
-      <h1><bdi>{{ session.sport }}</bdi></h1>
-      <p class="spot">{{ render_icon("map-marker") }}<span><bdi>{{ session.spot_name }}</bdi>{% if session.note %} · <bdi>{{ session.note }}</bdi>{% endif %}</span></p>
+      <h1{% if session.sport|length > 15 %} class="long-title"{% endif %}><bdi>{{ session.sport }}</bdi></h1>
+      <p class="spot">{{ render_icon("map-marker") }}<bdi>{{ session.spot_name }}</bdi></p>
+      {% if session.note %}<p class="note small"><bdi>{{ session.note }}</bdi></p>{% endif %}
     </div>
     {% endif %}
   </header>
@@ -44,7 +45,7 @@
       {%- if view.next_share_code %}<a class="button primary" href="/s/{{ view.next_share_code }}">{{ render_icon("calendar-refresh") }}Vote on the next game</a>{% endif -%}
     </div>
     {% if session.status == "cancelled" %}
-      {% call render_empty_state("calendar-remove", "This session was cancelled") %}
+      {% call render_empty_state("calendar-remove", "This session was cancelled", heading_level=2) %}
       Ask <bdi>{{ session.organiser_name }}</bdi> about the next one.
       {% endcall %}
     {% elif has_ticket %}
@@ -52,7 +53,7 @@
     {% elif view.future_slots %}
       {% include "vote_form.html" %}
     {% else %}
-      {% call render_empty_state("clock-outline", "These times have passed") %}
+      {% call render_empty_state("clock-outline", "These times have passed", heading_level=2) %}
       New ones will show up here when <bdi>{{ session.organiser_name }}</bdi> offers them.
       {% endcall %}
     {% endif %}

@@ -37,6 +37,9 @@
   margin: 24px 0 20px;
   font-size: 2.75rem;
 }
+.first-act .long-title {
+  font-size: 1.75rem;
+}
 .first-act dl {
   display: flex;
   flex-wrap: wrap;
@@ -53,14 +56,13 @@
   display: flex;
   align-items: center;
   gap: 8px;
-  margin-top: 16px;
+  min-height: 44px;
+  margin-top: 8px;
 }
 .second-act {
   background: var(--primary);
   color: var(--on-primary);
   font-weight: 500;
-}
-.second-act {
   border-top: 3px dashed var(--background);
 }
 .second-act::before,
@@ -81,6 +83,10 @@
 .second-act h2 {
   margin: 14px 0 6px;
   font-size: 1.75rem;
+}
+.second-act .long-title {
+  font-size: 1.125rem;
+  line-height: 1.3;
 }
 .second-act a {
   color: inherit;

@@ -1,15 +1,12 @@
-{% extends "base.html" %}
-{% from "macros.html" import render_brand, render_empty_state %}
+{% extends "prompt.html" %}
+{% from "macros.html" import render_empty_state %}
 {% block title %}Session emails{% endblock %}
-{% block styles %}form { display: grid; }{% endblock %}
-{% block body %}
-<header class="plain-header"><h1>{{ render_brand() }}</h1></header>
-<main>
+{% block prompt %}
   {% if state == "subscribed" %}
-  {% call render_empty_state("calendar-remove", "Stop session emails?") %}
+  {% call render_empty_state("email-fast-outline", "Stop session emails?") %}
   We only email you when you've missed an invitation, a free place or a change of plan. You'll still find these in the app.
   {% endcall %}
-  <form method="post"><button class="button primary">Stop these emails</button></form>
+  <form class="stack" method="post"><button class="button primary">Stop these emails</button></form>
   {% elif state == "unsubscribed" %}
   {% call render_empty_state("check", "Session emails are off") %}
   To get them again, open Settings in the app, then Notifications.
@@ -19,5 +16,4 @@
   You can also turn emails off in the app: open Settings, then Notifications.
   {% endcall %}
   {% endif %}
-</main>
 {% endblock %}

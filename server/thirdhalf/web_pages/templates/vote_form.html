@@ -62,7 +62,7 @@
             {% if not voters %}No votes yet
             {% elif not session.max_players %}{{ voters|length }} {{ "vote" if voters|length == 1 else "votes" }}
             {% elif voters|length < session.max_players %}{{ voters|length }} of {{ session.max_players }}
-            {% else %}<b class="positive">{{ voters|length }} of {{ session.max_players }} · enough to play</b>{% endif %}
+            {% else %}<b class="positive">{{ voters|length }} {{ "votes" if voters|length > session.max_players else "of " ~ session.max_players }} · enough to play</b>{% endif %}
             {% if voters and session.viewer_participant_id %} · {{ render_names(voters) }}{% endif %}
           </span>
         </span>

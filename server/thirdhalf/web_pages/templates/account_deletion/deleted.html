@@ -1,8 +1,8 @@
-{% extends "information/layout.html" %}
+{% extends "prompt.html" %}
+{% from "macros.html" import render_empty_state %}
 {% block title %}Account deleted{% endblock %}
-{% block content %}
-<section>
-  <h1>Your account is deleted</h1>
-  <p class="secondary">You've been signed out everywhere. Thanks for playing.</p>
-</section>
+{% block prompt %}
+{% call render_empty_state("check", "Your account is deleted") %}
+You've been signed out everywhere. Thanks for playing.
+{% endcall %}
 {% endblock %}

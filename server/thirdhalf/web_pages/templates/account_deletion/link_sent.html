@@ -1,9 +1,9 @@
-{% extends "information/layout.html" %}
+{% extends "prompt.html" %}
+{% from "macros.html" import render_empty_state %}
 {% block title %}Check your email{% endblock %}
-{% block content %}
-<section>
-  <h1>Check your email</h1>
-  <p class="secondary">If that address has a Third Half account, a link is on its way. It works for one hour. If nothing arrives, <a href="/support">contact support</a>.</p>
-</section>
+{% block prompt %}
+{% call render_empty_state("email-fast-outline", "Check your email") %}
+If that address has a Third Half account, a link is on its way. It works for one hour. If nothing arrives, contact support.
+{% endcall %}
 <a class="button" href="/delete-account">Use another address</a>
 {% endblock %}

@@ -27,10 +27,6 @@ form .button {
   border-color: var(--error);
   color: var(--error);
 }
-footer {
-  margin: 0 16px 16px;
-  border-top: 1px solid var(--border);
-}
 .profile {
   justify-items: center;
   padding-top: 32px;

@@ -6,9 +6,4 @@
 <main>
   {% block content %}{% endblock %}
 </main>
-<footer>
-  <a class="link" href="/support">Support</a>
-  <a class="link" href="/privacy">Privacy</a>
-  <a class="link" href="/terms">Terms</a>
-</footer>
 {% endblock %}

@@ -18,7 +18,7 @@
 </section>
 <section>
   <h2>Your location</h2>
-  <p>If you allow it, the app sends your position while you use it, to sort sessions and places by distance. It isn't saved to your account unless you make it the spot of a session. Server logs can hold your IP address and the addresses you requested, which include searches and that position.</p>
+  <p>If you allow it, the app sends your position while you use it, to sort sessions and places by distance. It isn't saved to your account unless you make it the spot of a session. Server logs hold your IP address, but not your searches or position.</p>
 </section>
 <section>
   <h2>If you answer without the app</h2>

@@ -1,8 +1,8 @@
-{% extends "information/layout.html" %}
+{% extends "prompt.html" %}
+{% from "macros.html" import render_empty_state %}
 {% block title %}Profile not found{% endblock %}
-{% block content %}
-<section>
-  <h1>This profile isn't available</h1>
-  <p class="secondary">Check that you copied the whole link. The account may have been deleted.</p>
-</section>
+{% block prompt %}
+{% call render_empty_state("account-question-outline", "This profile isn't available") %}
+Check that you copied the whole link. The account may have been deleted.
+{% endcall %}
 {% endblock %}
