@@ -17,3 +17,11 @@ export function keepFirstPage(data) {
     ? { pages: data.pages.slice(0, 1), pageParams: data.pageParams.slice(0, 1) }
     : data;
 }
+
+/** Replaces each cached page of an infinite query with `updatePage(page, index)`. */
+export function updatePages(queryClient, queryKey, updatePage) {
+  queryClient.setQueryData(
+    queryKey,
+    data => data && { ...data, pages: data.pages.map(updatePage) },
+  );
+}

@@ -4,7 +4,7 @@ import uuid from 'react-native-uuid';
 /**
  * @typedef {object} QueueEntry A write that the server has not confirmed.
  * @property {string} id The client id, which every attempt reuses.
- * @property {'slotVotes' | 'restaurantVote' | 'message'} type
+ * @property {string} type The key of its `QueueHandler`.
  * @property {string} targetId The id of the session or conversation.
  * @property {object} payload
  * @property {string} createdAt

@@ -13,6 +13,7 @@ const MAX_RETRY_DELAY_MS = 10000;
  * @property {(response: object, context: object) => void} onSuccess
  * @property {(error: Error, entry: QueueEntry, context: object) => void} onFinalFailure
  *   Must remove the entry or set its `errorCode`.
+ * @property {(entry: QueueEntry) => number} [getMaxAttemptCount] Unlimited by default.
  */
 
 /**
@@ -41,7 +42,9 @@ export function startQueueWorker({ store, persistor, queryClient, services, hand
     try {
       response = await handler.send(entry, context);
     } catch (error) {
-      if (findEntry(job) && !isRetryableError(error)) {
+      job.failureCount += 1;
+      const isLastAttempt = job.failureCount === handler.getMaxAttemptCount?.(entry);
+      if (findEntry(job) && (isLastAttempt || !isRetryableError(error))) {
         handler.onFinalFailure(error, entry, context);
       }
       return Boolean(findEntry(job));
@@ -85,6 +88,7 @@ export function startQueueWorker({ store, persistor, queryClient, services, hand
           partitionKey,
           entryId: entry.id,
           controller: new AbortController(),
+          failureCount: 0,
           retryDelayMs: INITIAL_RETRY_DELAY_MS,
         };
         jobs.set(partitionKey, job);

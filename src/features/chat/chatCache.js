@@ -1,3 +1,5 @@
+import { updatePages } from '../../api/pagination';
+
 export const CONVERSATION_LIST_KEY = ['conversations'];
 
 /** Also the prefix of the key of the conversation's messages. */
@@ -8,13 +10,6 @@ export const getMessagesKey = conversationId => [...getConversationKey(conversat
 export function findListedConversation(queryClient, predicate) {
   const pages = queryClient.getQueryData(CONVERSATION_LIST_KEY)?.pages ?? [];
   return pages.flatMap(page => page.items).find(predicate);
-}
-
-function updatePages(queryClient, queryKey, updatePage) {
-  queryClient.setQueryData(
-    queryKey,
-    data => data && { ...data, pages: data.pages.map(updatePage) },
-  );
 }
 
 const countBadgeMessages = conversation =>

@@ -7,6 +7,13 @@ import { entryUpdated } from '../../services/queueSlice';
 import { uploadMedia } from './mediaApi';
 import { selectUploadProgress, uploadEnded, uploadProgressed } from './uploadProgressSlice';
 
+const MAX_UPLOAD_ATTEMPT_COUNT = 10;
+
+/** A file that the system has deleted fails like a network error, and would block its partition. */
+export function getMaxAttemptCount({ payload }) {
+  return payload.file && !payload.mediaId ? MAX_UPLOAD_ATTEMPT_COUNT : Infinity;
+}
+
 /** Resolves to the media id. The entry keeps it, so that a retry does not upload again. */
 export async function uploadQueuedFile({ id, payload }, { dispatch, services, signal }) {
   if (payload.mediaId) {

@@ -1,3 +1,4 @@
+import { updatePages } from '../../api/pagination';
 import { getSessionKey } from '../session/sessionCache';
 
 export const getMemoriesKey = sessionId => [...getSessionKey(sessionId), 'memories'];
@@ -20,20 +21,19 @@ export function refreshMemory(queryClient, { sessionId, memoryId }) {
   queryClient.invalidateQueries({ queryKey: getReactionsKey(sessionId, memoryId) });
 }
 
-function updatePages(queryClient, queryKey, updateItems) {
-  const updatePage = (page, index) => ({ ...page, items: updateItems(page.items, index) });
-  queryClient.setQueryData(
-    queryKey,
-    data => data && { ...data, pages: data.pages.map(updatePage) },
-  );
+function updateCachedItems(queryClient, queryKey, updateItems) {
+  updatePages(queryClient, queryKey, (page, index) => ({
+    ...page,
+    items: updateItems(page.items, index),
+  }));
 }
 
 export function removeCachedItem(queryClient, queryKey, itemId) {
-  updatePages(queryClient, queryKey, items => items.filter(item => item.id !== itemId));
+  updateCachedItems(queryClient, queryKey, items => items.filter(item => item.id !== itemId));
 }
 
 export function replaceCachedItem(queryClient, queryKey, newItem) {
-  updatePages(queryClient, queryKey, items =>
+  updateCachedItems(queryClient, queryKey, items =>
     items.map(item => (item.id === newItem.id ? newItem : item)),
   );
 }
@@ -41,5 +41,7 @@ export function replaceCachedItem(queryClient, queryKey, newItem) {
 export function prependCachedItem(queryClient, queryKey, newItem) {
   // A refetch can deliver the item before the response to its creation does.
   removeCachedItem(queryClient, queryKey, newItem.id);
-  updatePages(queryClient, queryKey, (items, index) => (index === 0 ? [newItem, ...items] : items));
+  updateCachedItems(queryClient, queryKey, (items, index) =>
+    index === 0 ? [newItem, ...items] : items,
+  );
 }

@@ -1,6 +1,7 @@
 import { useNavigationState } from '@react-navigation/native';
 import { focusManager } from '@tanstack/react-query';
-import { useSyncExternalStore } from 'react';
+
+import { useIsInForeground } from '../../services/useIsInForeground';
 
 const getFocusedRoute = state => state.routes[state.index];
 
@@ -11,8 +12,5 @@ export function getVisibleRoute(navigation) {
 
 export function useVisibleRoute() {
   const route = useNavigationState(getFocusedRoute);
-  const isInForeground = useSyncExternalStore(focusManager.subscribe, () =>
-    focusManager.isFocused(),
-  );
-  return isInForeground ? route : null;
+  return useIsInForeground() ? route : null;
 }

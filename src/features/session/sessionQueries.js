@@ -1,16 +1,16 @@
 import { useInfiniteQuery, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useDispatch } from 'react-redux';
 
 import { cursorPaginationOptions } from '../../api/pagination';
 import { showErrorToast } from '../../components/Toast';
 import * as sessionApi from './sessionApi';
 import {
-  dropSession,
   getSessionKey,
   selectLatestRevision,
   SESSION_LISTS_KEY,
   storeSession,
 } from './sessionCache';
-import { useSessionRoom } from './sessionEvents';
+import { endMembership, useSessionRoom } from './sessionEvents';
 
 export function useSessionListQuery(period) {
   return useInfiniteQuery({
@@ -90,12 +90,12 @@ export function useCancelSessionMutation(sessionId) {
 }
 
 export function useLeaveSessionMutation(sessionId, { onLeft }) {
-  const queryClient = useQueryClient();
+  const dispatch = useDispatch();
   return useMutation({
     mutationFn: () => sessionApi.leaveSession(sessionId),
     onSuccess() {
       onLeft();
-      dropSession(queryClient, sessionId);
+      dispatch(endMembership(sessionId));
     },
     onError: showErrorToast,
   });

@@ -60,3 +60,6 @@ export function previewLineUp(session, slot, addsOwnVote) {
 
 export const formatPlayerCount = (playerCount, maxPlayers) =>
   maxPlayers ? `${playerCount} of ${maxPlayers} playing` : `${playerCount} going`;
+
+export const isAttending = participant =>
+  ['confirmed', 'waitlisted'].includes(participant.attendance);

@@ -45,7 +45,7 @@ export function insertSlot(slots, slot) {
 
 /**
  * Returns the error code of an unsaved `slot`, or undefined if it is valid.
- * `mutation` is the latest request that submitted `{slots}`; the server's verdict on them counts.
+ * `mutation` is the latest request that submitted `{slots}`; its validation errors apply.
  */
 export function getSlotErrorCode(slot, { localNow, mutation }) {
   if (slot.localStart <= localNow) {
