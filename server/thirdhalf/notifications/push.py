@@ -36,6 +36,8 @@ class SocketPushSender:
 
 def set_push_token(db: Session, *, login_id: UUID, push_token: str) -> None:
     """Assign `push_token` to `login_id` only: a device belongs to its latest sign-in."""
+    # Concurrent assignments of one token would violate its unique constraint.
+    db.execute(select(func.pg_advisory_xact_lock(func.hashtext(push_token))))
     db.execute(update(Login).where(Login.push_token == push_token).values(push_token=None))
     db.execute(update(Login).where(Login.id == login_id).values(push_token=push_token))
 
