@@ -2,6 +2,8 @@ import pytest
 from socketio.exceptions import ConnectionError as SocketConnectionError
 from socketio.exceptions import TimeoutError as SocketTimeoutError
 
+from tests.support.polling import wait_until
+
 
 def join_room(client, session):
     return client.call("room:join", {"type": "session", "id": session["id"]})
@@ -50,3 +52,11 @@ def test_removal_is_the_last_event_of_a_removed_member(member_socket, organiser,
     assert member_socket.receive(timeout=5)[0] == "session:removed"
     with pytest.raises(SocketTimeoutError):
         member_socket.receive(timeout=0.3)
+
+
+def test_oversized_packet_closes_the_socket(connect_socket, organiser):
+    client = connect_socket(organiser.token).client
+
+    client.emit("room:join", "x" * 5000)
+
+    assert wait_until(lambda: not client.connected)

@@ -11,6 +11,7 @@ from thirdhalf.core.services import Services
 from thirdhalf.core.settings import Settings
 
 DATABASE_POOL_SIZE = 20
+DATABASE_POOL_TIMEOUT_SECONDS = 10
 DATABASE_CONNECT_TIMEOUT_SECONDS = 5
 
 
@@ -43,6 +44,7 @@ def configure_runtime(settings: Settings, services: Services) -> None:
             build_driver_url(str(settings.database_url)),
             pool_size=DATABASE_POOL_SIZE,
             max_overflow=0,
+            pool_timeout=DATABASE_POOL_TIMEOUT_SECONDS,
             # Without the ping, the first request after a database restart fails in each process.
             pool_pre_ping=True,
             hide_parameters=True,

@@ -15,6 +15,9 @@ from thirdhalf.core.settings import Settings
 from thirdhalf.sockets.client_manager import ClientManager
 from thirdhalf.sockets.rooms import RoomRequest, authorise_room
 
+# A client sends only its token and room ids.
+MAX_PACKET_SIZE_BYTES = 4096
+
 Acknowledgement = dict[str, Any]
 
 
@@ -33,6 +36,7 @@ def create_socket_app(settings: Settings) -> socketio.ASGIApp:
         transports=["websocket"],
         # The credential is a bearer token, not a cookie, so the origin grants nothing.
         cors_allowed_origins="*",
+        max_http_buffer_size=MAX_PACKET_SIZE_BYTES,
     )
 
     async def get_user_id(socket_id: str) -> UUID:
