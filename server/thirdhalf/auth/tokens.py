@@ -41,12 +41,16 @@ def load_signing_key() -> jwt.Key:
     return jwt.Key.load(get_settings().secret_key.get_secret_value(), TOKEN_ALGORITHM)
 
 
+def encode_token(*, user_id: UUID, login_id: UUID) -> str:
+    claims = {"sub": str(user_id), "jti": str(login_id), "aud": TOKEN_AUDIENCE}
+    return jwt.encode(claims, load_signing_key(), TOKEN_ALGORITHM)
+
+
 def issue_token(db: Session, *, user_id: UUID) -> str:
     login = Login(user_id=user_id)
     db.add(login)
     db.flush()
-    claims = {"sub": str(user_id), "jti": str(login.id), "aud": TOKEN_AUDIENCE}
-    return jwt.encode(claims, load_signing_key(), TOKEN_ALGORITHM)
+    return encode_token(user_id=user_id, login_id=login.id)
 
 
 def read_login_id(token: str) -> UUID:
