@@ -36,6 +36,21 @@ def test_typo_ranks_a_nearby_place_above_a_more_similar_distant_one(organiser):
     assert search_names(organiser, "tenis", **ORIGIN) == ["Kaisaniemen tenniskentät", "Teni"]
 
 
+def test_swapped_letters_rank_the_intended_word_above_a_nearer_similar_one(organiser):
+    create_place("Paddington Green", kind=PlaceKind.PARK, meters_north=100)
+    create_place("Padel Centre", kind=PlaceKind.VENUE, meters_north=9000)
+
+    assert search_names(organiser, "padle", **ORIGIN) == ["Padel Centre", "Paddington Green"]
+
+
+def test_town_ranks_above_many_nearer_venues_in_it(organiser):
+    create_place("Paris", kind=PlaceKind.TOWN, meters_north=5000, population=2_000_000)
+    for index in range(60):
+        create_place(f"Court {index}", kind=PlaceKind.VENUE, locality="Paris")
+
+    assert search_names(organiser, "paris", **ORIGIN)[0] == "Paris"
+
+
 def test_search_without_a_location_ranks_larger_towns_first(organiser):
     create_place("Londerzeel", kind=PlaceKind.TOWN, population=17_000)
     create_place("London", kind=PlaceKind.TOWN, population=9_000_000)

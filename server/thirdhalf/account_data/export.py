@@ -11,7 +11,7 @@ from thirdhalf.auth.models import Identity, Login
 from thirdhalf.chat.models import Message
 from thirdhalf.conversations.models import ConversationMember
 from thirdhalf.core.clock import get_now
-from thirdhalf.core.pagination import AnySelect
+from thirdhalf.core.statements import AnySelect
 from thirdhalf.core.url_signing import build_media_url
 from thirdhalf.media.models import Media, MediaState
 from thirdhalf.memories.models import Comment, Like, Memory

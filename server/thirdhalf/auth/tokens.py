@@ -10,10 +10,11 @@ from sqlalchemy.orm import Session
 
 from thirdhalf.auth.models import Login
 from thirdhalf.core.clock import get_now
-from thirdhalf.core.database import open_transaction
+from thirdhalf.core.database import open_reader, open_transaction
 from thirdhalf.core.errors import UnauthorizedError
 from thirdhalf.core.events import disconnect_room, get_login_room, get_user_room
 from thirdhalf.core.runtime import get_settings
+from thirdhalf.core.statements import execute_statement
 from thirdhalf.users.models import User
 
 TOKEN_ALGORITHM = "HS256"
@@ -66,11 +67,12 @@ def read_login_id(token: str) -> UUID:
 def authenticate_token(token: str) -> AuthenticatedUser:
     login_id = read_login_id(token)
     now = get_now()
-    with open_transaction() as db:
-        user_row = db.execute(SELECT_LOGIN_USER, {"login_id": login_id}).one_or_none()
-        if user_row is None or now - user_row.last_used_at > LOGIN_IDLE_TIMEOUT:
-            raise UnauthorizedError("invalid_token", "bearer token is revoked or expired")
-        if now - user_row.last_used_at > LAST_USE_RESOLUTION:
+    with open_reader() as db:
+        user_row = execute_statement(db, SELECT_LOGIN_USER, login_id=login_id).one_or_none()
+    if user_row is None or now - user_row.last_used_at > LOGIN_IDLE_TIMEOUT:
+        raise UnauthorizedError("invalid_token", "bearer token is revoked or expired")
+    if now - user_row.last_used_at > LAST_USE_RESOLUTION:
+        with open_transaction() as db:
             db.execute(update(Login).where(Login.id == login_id).values(last_used_at=now))
     return AuthenticatedUser(id=user_row.id, login_id=login_id, display_name=user_row.display_name)
 

@@ -3,32 +3,38 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import (
+    bindparam,
+    select,
+)
 from sqlalchemy.orm import Session
 
-from thirdhalf.chat.direct_conversations import build_recipient_condition
+from thirdhalf.chat.direct_conversations import IS_RECIPIENT
 from thirdhalf.chat.models import MessageType
 from thirdhalf.chat.schemas import ConversationEvent, MessageDetail
 from thirdhalf.conversations.models import ConversationMember
 from thirdhalf.core.events import get_member_room, get_user_room, publish_event
-from thirdhalf.core.pagination import AnyRow
+from thirdhalf.core.statements import AnyRow, execute_statement
 from thirdhalf.core.text import GRAPHEME, isolate_direction, normalise_line
 from thirdhalf.notifications.creation import create_notifications
 from thirdhalf.notifications.models import NotificationKind
-from thirdhalf.sessions.models import SportSession
 from thirdhalf.users.models import User
 
 MAX_PREVIEW_LENGTH = 140
 MEDIA_PREVIEWS = {MessageType.PHOTO: "Photo", MessageType.VOICE: "Voice message"}
 
 
+SELECT_RECIPIENTS = (
+    select(ConversationMember.user_id, ConversationMember.is_muted)
+    .join_from(ConversationMember, User)
+    .where(ConversationMember.conversation_id == bindparam("conversation_id"), IS_RECIPIENT)
+)
+
+
 def list_recipients(db: Session, *, conversation_id: UUID, sender_id: UUID) -> Sequence[AnyRow]:
     """Return `user_id` and `is_muted` of the other members who see the sender's messages."""
-    return db.execute(
-        select(ConversationMember.user_id, ConversationMember.is_muted)
-        .join(User)
-        .where(ConversationMember.conversation_id == conversation_id)
-        .where(build_recipient_condition(sender_id))
+    return execute_statement(
+        db, SELECT_RECIPIENTS, conversation_id=conversation_id, viewer_id=sender_id
     ).all()
 
 
@@ -60,11 +66,14 @@ def format_preview(message: MessageDetail) -> str:
 
 
 def notify_recipients(
-    db: Session, *, message: MessageDetail, session_id: UUID | None, recipients: Sequence[AnyRow]
+    db: Session,
+    *,
+    message: MessageDetail,
+    session_id: UUID | None,
+    sport: str | None,
+    recipients: Sequence[AnyRow],
 ) -> None:
-    title_parts = [message.sender_name]
-    if session_id is not None:
-        title_parts.append(db.scalars(select(SportSession.sport).filter_by(id=session_id)).one())
+    title_parts = [message.sender_name, sport] if sport else [message.sender_name]
     create_notifications(
         db,
         user_ids=[recipient.user_id for recipient in recipients if not recipient.is_muted],

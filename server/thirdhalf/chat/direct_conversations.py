@@ -1,29 +1,31 @@
 from uuid import UUID, uuid4
 
-from sqlalchemy import ColumnElement, and_, select
+from sqlalchemy import (
+    and_,
+    bindparam,
+    select,
+)
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
 from thirdhalf.conversations.models import Conversation, ConversationKind, ConversationMember
 from thirdhalf.core.errors import NotFoundError
-from thirdhalf.users.blocks import select_hidden_user_ids
+from thirdhalf.users.blocks import HIDDEN_USER_IDS, VIEWER_ID
 from thirdhalf.users.models import User
 
-
-def build_recipient_condition(sender_id: UUID) -> ColumnElement[bool]:
-    """Return the condition under which a `User` row receives messages from `sender_id`."""
-    return and_(
-        User.id != sender_id,
-        User.display_name.is_not(None),
-        User.deleted_at.is_(None),
-        User.id.not_in(select_hidden_user_ids(sender_id)),
-    )
+# The condition under which a `User` row receives the viewer's messages.
+IS_RECIPIENT = and_(
+    User.id != VIEWER_ID,
+    User.display_name.is_not(None),
+    User.deleted_at.is_(None),
+    User.id.not_in(HIDDEN_USER_IDS),
+)
+SELECT_RECIPIENT = select(User.id).where(User.id == bindparam("recipient_id"), IS_RECIPIENT)
 
 
 def open_direct_conversation(db: Session, *, user_id: UUID, recipient_id: UUID) -> UUID:
     """Return the id of the pair's conversation, which is created on first use."""
-    is_recipient = and_(User.id == recipient_id, build_recipient_condition(user_id))
-    if db.scalar(select(User.id).where(is_recipient)) is None:
+    if db.scalar(SELECT_RECIPIENT, {"recipient_id": recipient_id, "viewer_id": user_id}) is None:
         raise NotFoundError("recipient_unavailable", f"caller cannot message user {recipient_id}")
     member_ids = sorted([user_id, recipient_id])
     direct_key = ":".join(map(str, member_ids))

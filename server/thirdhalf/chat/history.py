@@ -1,36 +1,75 @@
 """Reading the messages that a member may see."""
 
-from collections.abc import Collection
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import (
+    FromClause,
+    and_,
+    bindparam,
+    select,
+)
 from sqlalchemy.orm import Session
 
 from thirdhalf.chat.models import Message, MessageType
 from thirdhalf.chat.schemas import MessageDetail, MessagePage, MessagePageQuery
+from thirdhalf.conversations.access import ConversationNotFoundError
 from thirdhalf.conversations.models import ConversationMember
 from thirdhalf.core.errors import NotFoundError
-from thirdhalf.core.pagination import AnyRow
+from thirdhalf.core.statements import (
+    AnyRow,
+    AnySelect,
+    execute_statement,
+    nest_rows,
+)
 from thirdhalf.core.url_signing import build_media_url
 from thirdhalf.media.models import Media
 from thirdhalf.users.avatars import build_avatar
-from thirdhalf.users.blocks import select_hidden_user_ids
+from thirdhalf.users.blocks import HIDDEN_USER_IDS, VIEWER_ID
 from thirdhalf.users.models import User
 
 DELETED_USER_NAME = "Deleted user"
+MAX_SEQUENCE = 2**31 - 1
 
-SELECT_MESSAGES = (
-    select(
-        *Message.__table__.columns,
-        User.display_name,
-        User.photo_id,
-        User.deleted_at.is_not(None).label("is_sender_deleted"),
-        Media.width,
-        Media.height,
-        Media.duration_sec,
+
+def select_messages(source: FromClause) -> AnySelect:
+    """Select the input of `build_message` from the messages table, or from a CTE like it."""
+    return (
+        select(
+            *source.columns,
+            User.display_name,
+            User.photo_id,
+            User.deleted_at.is_not(None).label("is_sender_deleted"),
+            Media.width,
+            Media.height,
+            Media.duration_sec,
+        )
+        .join_from(source, User, User.id == source.c.sender_id)
+        .outerjoin(Media, Media.id == source.c.media_id)
     )
-    .join_from(Message, User, User.id == Message.sender_id)
-    .outerjoin(Media, Media.id == Message.media_id)
+
+
+# The messages that a `ConversationMember` row of the viewer gives access to.
+IS_VISIBLE_MESSAGE = and_(
+    Message.conversation_id == ConversationMember.conversation_id,
+    Message.sequence > ConversationMember.hidden_sequence,
+    Message.sender_id.not_in(HIDDEN_USER_IDS),
+)
+SELECT_MESSAGES = select_messages(Message.__table__)
+SELECT_MESSAGE = SELECT_MESSAGES.where(Message.id == bindparam("message_id"))
+SELECT_VISIBLE_MESSAGE = select(Message).where(
+    Message.id == bindparam("message_id"),
+    ConversationMember.user_id == VIEWER_ID,
+    IS_VISIBLE_MESSAGE,
+)
+SELECT_LATEST_MESSAGES = SELECT_MESSAGES.where(IS_VISIBLE_MESSAGE).order_by(Message.sequence.desc())
+MESSAGE_PAGE = nest_rows(
+    SELECT_LATEST_MESSAGES.where(Message.sequence < bindparam("end_sequence")).limit(
+        bindparam("row_count")
+    )
+)
+SELECT_MESSAGE_PAGE = select(MESSAGE_PAGE).where(
+    ConversationMember.conversation_id == bindparam("conversation_id"),
+    ConversationMember.user_id == VIEWER_ID,
 )
 
 
@@ -51,43 +90,31 @@ def build_message(row: AnyRow) -> MessageDetail:
     )
 
 
-def get_message_details(db: Session, *, message_ids: Collection[UUID]) -> dict[UUID, MessageDetail]:
-    rows = db.execute(SELECT_MESSAGES.where(Message.id.in_(message_ids)))
-    return {row.id: build_message(row) for row in rows}
-
-
 def get_message_detail(db: Session, *, message_id: UUID) -> MessageDetail:
-    return build_message(db.execute(SELECT_MESSAGES.where(Message.id == message_id)).one())
+    return build_message(execute_statement(db, SELECT_MESSAGE, message_id=message_id).one())
 
 
 def get_visible_message(db: Session, *, message_id: UUID, user_id: UUID) -> Message:
-    message = db.scalar(
-        select(Message)
-        .join(ConversationMember, ConversationMember.conversation_id == Message.conversation_id)
-        .where(
-            Message.id == message_id,
-            ConversationMember.user_id == user_id,
-            Message.sequence > ConversationMember.hidden_sequence,
-            Message.sender_id.not_in(select_hidden_user_ids(user_id)),
-        )
-    )
+    message = db.scalar(SELECT_VISIBLE_MESSAGE, {"message_id": message_id, "viewer_id": user_id})
     if message is None:
         raise NotFoundError("message_not_found", f"message {message_id} is not visible to caller")
     return message
 
 
 def list_messages(
-    db: Session, *, member: ConversationMember, query: MessagePageQuery
+    db: Session, *, conversation_id: UUID, user_id: UUID, query: MessagePageQuery
 ) -> MessagePage:
     """Return one page, newest first. The cursor is the sequence of the previous page's end."""
-    statement = SELECT_MESSAGES.where(
-        Message.conversation_id == member.conversation_id,
-        Message.sequence > member.hidden_sequence,
-        Message.sender_id.not_in(select_hidden_user_ids(member.user_id)),
-    )
-    if query.cursor:
-        statement = statement.where(Message.sequence < int(query.cursor))
-    rows = db.execute(statement.order_by(Message.sequence.desc()).limit(query.limit + 1)).all()
+    rows = execute_statement(
+        db,
+        SELECT_MESSAGE_PAGE,
+        conversation_id=conversation_id,
+        viewer_id=user_id,
+        end_sequence=int(query.cursor or MAX_SEQUENCE),
+        row_count=query.limit + 1,
+    ).scalar()
+    if rows is None:
+        raise ConversationNotFoundError(conversation_id)
     items = [build_message(row) for row in rows[: query.limit]]
     has_next_page = len(rows) > query.limit
     return MessagePage(items=items, next_cursor=str(items[-1].sequence) if has_next_page else None)

@@ -16,8 +16,7 @@ from thirdhalf.chat.schemas import (
     MuteRequest,
     ReadPositionRequest,
 )
-from thirdhalf.conversations.access import get_conversation_member
-from thirdhalf.core.database import open_transaction
+from thirdhalf.core.database import open_reader, open_transaction
 from thirdhalf.core.pagination import PageQuery
 
 router = APIRouter(tags=["chat"])
@@ -25,7 +24,7 @@ router = APIRouter(tags=["chat"])
 
 @router.get("/conversations")
 def list_conversations(query: Annotated[PageQuery, Query()], user: CurrentUser) -> ConversationPage:
-    with open_transaction() as db:
+    with open_reader() as db:
         return listing.list_conversations(db, user_id=user.id, query=query)
 
 
@@ -42,13 +41,13 @@ def open_direct_conversation(
 
 @router.get("/sessions/{session_id}/conversation")
 def get_session_conversation(session_id: UUID, user: CurrentUser) -> ConversationDetail:
-    with open_transaction() as db:
+    with open_reader() as db:
         return listing.get_conversation(db, conversation_id=session_id, user_id=user.id)
 
 
 @router.get("/conversations/{conversation_id}")
 def get_conversation(conversation_id: UUID, user: CurrentUser) -> ConversationDetail:
-    with open_transaction() as db:
+    with open_reader() as db:
         return listing.get_conversation(db, conversation_id=conversation_id, user_id=user.id)
 
 
@@ -78,9 +77,10 @@ def set_read_position(conversation_id: UUID, body: ReadPositionRequest, user: Cu
 def list_messages(
     conversation_id: UUID, query: Annotated[MessagePageQuery, Query()], user: CurrentUser
 ) -> MessagePage:
-    with open_transaction() as db:
-        member = get_conversation_member(db, conversation_id=conversation_id, user_id=user.id)
-        return history.list_messages(db, member=member, query=query)
+    with open_reader() as db:
+        return history.list_messages(
+            db, conversation_id=conversation_id, user_id=user.id, query=query
+        )
 
 
 @router.post("/conversations/{conversation_id}/messages")

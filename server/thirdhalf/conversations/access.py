@@ -1,10 +1,26 @@
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import (
+    bindparam,
+    select,
+)
 from sqlalchemy.orm import Session
 
 from thirdhalf.conversations.models import Conversation, ConversationMember
 from thirdhalf.core.errors import NotFoundError
+from thirdhalf.core.statements import (
+    AnyRow,
+    execute_statement,
+)
+
+LOCK_CONVERSATION = (
+    select(Conversation.__table__)
+    .filter_by(id=bindparam("conversation_id"))
+    .with_for_update(key_share=True)
+)
+SELECT_MEMBER = select(ConversationMember).filter_by(
+    conversation_id=bindparam("conversation_id"), user_id=bindparam("user_id")
+)
 
 
 class ConversationNotFoundError(NotFoundError):
@@ -15,14 +31,9 @@ class ConversationNotFoundError(NotFoundError):
         )
 
 
-def get_conversation_for_update(db: Session, *, conversation_id: UUID) -> Conversation:
+def get_conversation_for_update(db: Session, *, conversation_id: UUID) -> AnyRow:
     """Lock the row until the commit, which serialises messages and membership changes."""
-    conversation = db.scalar(
-        select(Conversation)
-        .filter_by(id=conversation_id)
-        .with_for_update(key_share=True)
-        .execution_options(populate_existing=True)
-    )
+    conversation = execute_statement(db, LOCK_CONVERSATION, conversation_id=conversation_id).first()
     if conversation is None:
         raise ConversationNotFoundError(conversation_id)
     return conversation
@@ -31,7 +42,7 @@ def get_conversation_for_update(db: Session, *, conversation_id: UUID) -> Conver
 def get_conversation_member(
     db: Session, *, conversation_id: UUID, user_id: UUID
 ) -> ConversationMember:
-    member = db.get(ConversationMember, {"conversation_id": conversation_id, "user_id": user_id})
+    member = db.scalar(SELECT_MEMBER, {"conversation_id": conversation_id, "user_id": user_id})
     if member is None:
         raise ConversationNotFoundError(conversation_id)
     return member

@@ -18,11 +18,11 @@ def create_session_conversation(db: Session, *, session_id: UUID) -> None:
     db.flush()
 
 
-def add_conversation_member(
-    db: Session, *, session_id: UUID, user_id: UUID, sees_history: bool
+def add_conversation_members(
+    db: Session, *, session_id: UUID, user_ids: list[UUID], sees_history: bool
 ) -> None:
     conversation = get_conversation_for_update(db, conversation_id=session_id)
-    db.add(
+    db.add_all(
         ConversationMember(
             conversation_id=session_id,
             user_id=user_id,
@@ -30,6 +30,7 @@ def add_conversation_member(
             hidden_sequence=0 if sees_history else conversation.last_sequence,
             read_sequence=conversation.last_sequence,
         )
+        for user_id in user_ids
     )
 
 

@@ -27,5 +27,10 @@ def open_transaction() -> Iterator[Session]:
             logger.exception("after-commit callback failed")
 
 
+def open_reader() -> Session:
+    """Return a session for reads. It uses autocommit, which saves the BEGIN and the COMMIT."""
+    return Session(get_runtime().engine, execution_options={"isolation_level": "AUTOCOMMIT"})
+
+
 def run_after_commit(db: Session, callback: Callable[[], object]) -> None:
     db.info["after_commit"].append(callback)

@@ -1,8 +1,11 @@
 from fastapi import APIRouter
 from sqlalchemy import text
 
-from thirdhalf.core.database import open_transaction
+from thirdhalf.core.database import open_reader
 from thirdhalf.core.schemas import Schema
+from thirdhalf.core.statements import execute_statement
+
+SELECT_ONE = text("SELECT 1")
 
 router = APIRouter(tags=["health"])
 
@@ -13,6 +16,6 @@ class Health(Schema):
 
 @router.get("/health")
 def get_health() -> Health:
-    with open_transaction() as db:
-        db.execute(text("SELECT 1"))
+    with open_reader() as db:
+        execute_statement(db, SELECT_ONE)
     return Health(status="ok")

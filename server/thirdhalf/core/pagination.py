@@ -7,15 +7,14 @@ from typing import Any, Generic, TypeVar
 from uuid import UUID
 
 from pydantic import AwareDatetime, Field, TypeAdapter
-from sqlalchemy import Row, Select, SQLColumnExpression, tuple_
+from sqlalchemy import DateTime, Label, SQLColumnExpression, Uuid, bindparam, tuple_
 from sqlalchemy.orm import Session
 
 from thirdhalf.core.errors import InvalidInputError
 from thirdhalf.core.schemas import Schema
+from thirdhalf.core.statements import AnyRow, AnySelect, execute_statement
 
 Item = TypeVar("Item")
-AnyRow = Row[*tuple[Any, ...]]
-AnySelect = Select[*tuple[Any, ...]]
 
 CURSOR_ADAPTER = TypeAdapter(tuple[AwareDatetime, UUID])
 
@@ -43,26 +42,44 @@ def decode_cursor(cursor: str) -> tuple[datetime, UUID]:
         ) from error
 
 
-def fetch_page(
-    db: Session,
-    statement: AnySelect,
-    *,
-    page_query: PageQuery,
-    timestamp_column: SQLColumnExpression[datetime],
-    id_column: SQLColumnExpression[UUID],
-    is_descending: bool,
-) -> tuple[Sequence[AnyRow], str | None]:
-    """Return one page of the rows of `statement`, and the cursor of the next page."""
-    key_columns = (timestamp_column, id_column)
-    if page_query.cursor:
-        key, boundary = tuple_(*key_columns), decode_cursor(page_query.cursor)
-        statement = statement.where(key < boundary if is_descending else key > boundary)
-    rows = db.execute(
-        statement.add_columns(timestamp_column.label("cursor_time"), id_column.label("cursor_id"))
-        .order_by(*(column.desc() if is_descending else column.asc() for column in key_columns))
-        .limit(page_query.limit + 1)
-    ).all()
-    if len(rows) <= page_query.limit:
-        return rows, None
-    page_rows = rows[:-1]
-    return page_rows, encode_cursor(page_rows[-1].cursor_time, page_rows[-1].cursor_id)
+class PagedSelect:
+    """The statements for the first and the later pages of a select."""
+
+    def __init__(
+        self,
+        statement: AnySelect,
+        *,
+        timestamp_column: SQLColumnExpression[datetime],
+        id_column: SQLColumnExpression[UUID],
+        is_descending: bool,
+    ) -> None:
+        key_columns: list[Label[Any]] = [
+            timestamp_column.label("cursor_time"),
+            id_column.label("cursor_id"),
+        ]
+        self.first_page = (
+            statement.add_columns(*key_columns)
+            .order_by(*(column.desc() if is_descending else column.asc() for column in key_columns))
+            .limit(bindparam("row_count"))
+        )
+        key = tuple_(timestamp_column, id_column)
+        boundary = tuple_(
+            bindparam("boundary_time", type_=DateTime(timezone=True)),
+            bindparam("boundary_id", type_=Uuid),
+        )
+        self.later_page = self.first_page.where(key < boundary if is_descending else key > boundary)
+
+    def fetch_page(
+        self, db: Session, page_query: PageQuery, **parameters: object
+    ) -> tuple[Sequence[AnyRow], str | None]:
+        """Return the rows of one page, and the cursor of the next page."""
+        statement = self.first_page
+        if page_query.cursor:
+            statement = self.later_page
+            boundary_time, boundary_id = decode_cursor(page_query.cursor)
+            parameters.update(boundary_time=boundary_time, boundary_id=boundary_id)
+        rows = execute_statement(db, statement, row_count=page_query.limit + 1, **parameters).all()
+        if len(rows) <= page_query.limit:
+            return rows, None
+        page_rows = rows[:-1]
+        return page_rows, encode_cursor(page_rows[-1].cursor_time, page_rows[-1].cursor_id)

@@ -2,19 +2,29 @@
 
 from base64 import urlsafe_b64decode, urlsafe_b64encode
 from collections.abc import Sequence
-from typing import Any
 from uuid import UUID
 
 from pydantic import FiniteFloat, TypeAdapter
-from sqlalchemy import ColumnElement, Double, tuple_
+from sqlalchemy import (
+    Double,
+    bindparam,
+    tuple_,
+)
 from sqlalchemy.orm import Session
 
 from thirdhalf.core.errors import InvalidInputError
-from thirdhalf.core.pagination import AnyRow, AnySelect, PageQuery
+from thirdhalf.core.pagination import PageQuery
+from thirdhalf.core.statements import (
+    AnyRow,
+    AnySelect,
+    execute_statement,
+)
 from thirdhalf.discover.models import SPOT_LOCATION
+from thirdhalf.places.geography import ORIGIN
 from thirdhalf.sessions.models import SportSession
 
 CURSOR_ADAPTER = TypeAdapter(tuple[FiniteFloat, UUID])
+DISTANCE = SPOT_LOCATION.op("<->", return_type=Double)(ORIGIN)
 
 
 def decode_distance_cursor(cursor: str) -> tuple[float, UUID]:
@@ -25,21 +35,30 @@ def decode_distance_cursor(cursor: str) -> tuple[float, UUID]:
         raise InvalidInputError("invalid_cursor", message, field="cursor") from error
 
 
-def fetch_nearest_page(
-    db: Session, statement: AnySelect, *, page_query: PageQuery, origin: ColumnElement[Any]
-) -> tuple[Sequence[AnyRow], str | None]:
-    """Return one page of sessions, each with its `distance` in metres, and the next cursor."""
-    distance = SPOT_LOCATION.op("<->", return_type=Double)(origin)
-    if page_query.cursor:
-        boundary = decode_distance_cursor(page_query.cursor)
-        statement = statement.where(tuple_(distance, SportSession.id) > boundary)
-    rows = db.execute(
-        statement.add_columns(distance.label("distance"))
-        .order_by("distance", SportSession.id)
-        .limit(page_query.limit + 1)
-    ).all()
-    if len(rows) <= page_query.limit:
-        return rows, None
-    last_row = rows[page_query.limit - 1]
-    cursor = urlsafe_b64encode(CURSOR_ADAPTER.dump_json((last_row.distance, last_row.id)))
-    return rows[: page_query.limit], cursor.decode()
+class NearestFirstSelect:
+    """The statements for the first and the later pages of a select of sessions."""
+
+    def __init__(self, statement: AnySelect) -> None:
+        self.first_page = (
+            statement.add_columns(DISTANCE.label("distance"))
+            .order_by("distance", SportSession.id)
+            .limit(bindparam("row_count"))
+        )
+        boundary = tuple_(bindparam("boundary_distance"), bindparam("boundary_id"))
+        self.later_page = self.first_page.where(tuple_(DISTANCE, SportSession.id) > boundary)
+
+    def fetch_page(
+        self, db: Session, page_query: PageQuery, **parameters: object
+    ) -> tuple[Sequence[AnyRow], str | None]:
+        """Return one page of sessions, each with its `distance` in metres, and the next cursor."""
+        statement = self.first_page
+        if page_query.cursor:
+            statement = self.later_page
+            boundary_distance, boundary_id = decode_distance_cursor(page_query.cursor)
+            parameters.update(boundary_distance=boundary_distance, boundary_id=boundary_id)
+        rows = execute_statement(db, statement, row_count=page_query.limit + 1, **parameters).all()
+        if len(rows) <= page_query.limit:
+            return rows, None
+        last_row = rows[page_query.limit - 1]
+        cursor = urlsafe_b64encode(CURSOR_ADAPTER.dump_json((last_row.distance, last_row.id)))
+        return rows[: page_query.limit], cursor.decode()

@@ -10,11 +10,11 @@ from sqlalchemy import (
     Text,
     and_,
     func,
-    literal,
     literal_column,
     quoted_name,
 )
 
+from thirdhalf.core.statements import inline_text
 from thirdhalf.sessions.models import (
     RESTAURANT_PENDING_STATUSES,
     SessionStatus,
@@ -25,10 +25,6 @@ from thirdhalf.sessions.models import (
 
 DISCOVERABLE_STATUSES = (SessionStatus.VOTING, *RESTAURANT_PENDING_STATUSES)
 COMBINING_MARK_PATTERN = r"[\u0300-\u036f]"
-
-
-def inline_text(value: str) -> ColumnElement[str]:
-    return literal(str(value), Text, literal_execute=True)
 
 
 def remove_accents(text: ColumnElement[str]) -> ColumnElement[str]:

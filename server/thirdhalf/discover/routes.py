@@ -4,7 +4,7 @@ from uuid import UUID
 from fastapi import APIRouter, Query
 
 from thirdhalf.auth.dependencies import CurrentUser
-from thirdhalf.core.database import open_transaction
+from thirdhalf.core.database import open_reader
 from thirdhalf.core.pagination import PageQuery
 from thirdhalf.discover import listing
 from thirdhalf.discover.schemas import DiscoverQuery, PublicSessionPage
@@ -16,7 +16,7 @@ router = APIRouter(tags=["discover"])
 def discover_sessions(
     query: Annotated[DiscoverQuery, Query()], user: CurrentUser
 ) -> PublicSessionPage:
-    with open_transaction() as db:
+    with open_reader() as db:
         return listing.discover_sessions(db, viewer_id=user.id, query=query)
 
 
@@ -24,7 +24,7 @@ def discover_sessions(
 def list_organised_sessions(
     user_id: UUID, query: Annotated[PageQuery, Query()], user: CurrentUser
 ) -> PublicSessionPage:
-    with open_transaction() as db:
+    with open_reader() as db:
         return listing.list_organised_sessions(
             db, organiser_id=user_id, viewer_id=user.id, query=query
         )

@@ -2,8 +2,8 @@ from uuid import UUID
 
 from pydantic import Field
 
-from thirdhalf.core.pagination import AnyRow
 from thirdhalf.core.schemas import Schema
+from thirdhalf.core.statements import AnyRow
 from thirdhalf.core.url_signing import build_media_url
 from thirdhalf.media.models import Media, MediaType
 

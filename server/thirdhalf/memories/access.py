@@ -2,7 +2,13 @@
 
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, exists, or_, select
+from sqlalchemy import (
+    and_,
+    bindparam,
+    exists,
+    or_,
+    select,
+)
 from sqlalchemy.orm import Session
 
 from thirdhalf.conversations.models import ConversationMember
@@ -10,7 +16,7 @@ from thirdhalf.core.errors import NotFoundError
 from thirdhalf.core.events import get_member_room, publish_event
 from thirdhalf.memories.models import Memory
 from thirdhalf.memories.schemas import MemoryEvent
-from thirdhalf.users.blocks import select_hidden_user_ids
+from thirdhalf.users.blocks import HIDDEN_USER_IDS, VIEWER_ID, select_hidden_user_ids
 from thirdhalf.users.locking import lock_against_deletion
 
 IS_IN_AUDIENCE = and_(
@@ -22,6 +28,11 @@ IS_IN_AUDIENCE = and_(
         ConversationMember.user_id == Memory.author_id,
     ),
 )
+IS_VISIBLE_MEMORY = and_(
+    exists().where(ConversationMember.user_id == VIEWER_ID, IS_IN_AUDIENCE),
+    Memory.author_id.not_in(HIDDEN_USER_IDS),
+)
+SELECT_VISIBLE_MEMORY = select(Memory).where(Memory.id == bindparam("memory_id"), IS_VISIBLE_MEMORY)
 
 
 class MemoryNotFoundError(NotFoundError):
@@ -29,14 +40,8 @@ class MemoryNotFoundError(NotFoundError):
         super().__init__("memory_not_found", f"memory {memory_id} does not exist or is hidden")
 
 
-def build_visibility_condition(viewer_id: UUID) -> ColumnElement[bool]:
-    is_member = exists().where(ConversationMember.user_id == viewer_id, IS_IN_AUDIENCE)
-    return is_member & Memory.author_id.not_in(select_hidden_user_ids(viewer_id))
-
-
 def get_visible_memory(db: Session, *, memory_id: UUID, viewer_id: UUID) -> Memory:
-    statement = select(Memory).where(Memory.id == memory_id, build_visibility_condition(viewer_id))
-    memory = db.scalar(statement)
+    memory = db.scalar(SELECT_VISIBLE_MEMORY, {"memory_id": memory_id, "viewer_id": viewer_id})
     if memory is None:
         raise MemoryNotFoundError(memory_id)
     return memory

@@ -1,11 +1,18 @@
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import (
+    bindparam,
+    select,
+)
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
 from thirdhalf.core.errors import ConflictError, NotFoundError
-from thirdhalf.core.pagination import AnyRow, AnySelect, PageQuery, fetch_page
+from thirdhalf.core.pagination import PagedSelect, PageQuery
+from thirdhalf.core.statements import (
+    AnyRow,
+    execute_statement,
+)
 from thirdhalf.memories.access import publish_memory_event
 from thirdhalf.memories.models import Comment, Memory
 from thirdhalf.memories.schemas import (
@@ -15,16 +22,23 @@ from thirdhalf.memories.schemas import (
     CommentRequest,
     build_author,
 )
-from thirdhalf.users.blocks import select_hidden_user_ids
+from thirdhalf.users.blocks import HIDDEN_USER_IDS, VIEWER_ID, select_hidden_user_ids
 from thirdhalf.users.models import User
 
-
-def select_comments(memory_id: UUID) -> AnySelect:
-    return (
-        select(Comment.id, Comment.text, Comment.created_at, *AUTHOR_COLUMNS)
-        .join(User, User.id == Comment.author_id)
-        .where(Comment.memory_id == memory_id)
-    )
+SELECT_COMMENTS = (
+    select(Comment.id, Comment.text, Comment.created_at, *AUTHOR_COLUMNS)
+    .join(User, User.id == Comment.author_id)
+    .where(Comment.memory_id == bindparam("memory_id"))
+)
+SELECT_OWN_COMMENT = SELECT_COMMENTS.where(
+    Comment.id == bindparam("comment_id"), Comment.author_id == VIEWER_ID
+)
+SELECT_VISIBLE_COMMENTS = PagedSelect(
+    SELECT_COMMENTS.where(Comment.author_id.not_in(HIDDEN_USER_IDS)),
+    timestamp_column=Comment.created_at,
+    id_column=Comment.id,
+    is_descending=True,
+)
 
 
 def build_comment_detail(row: AnyRow) -> CommentDetail:
@@ -35,14 +49,8 @@ def build_comment_detail(row: AnyRow) -> CommentDetail:
 def list_comments(
     db: Session, *, memory_id: UUID, viewer_id: UUID, page_query: PageQuery
 ) -> CommentPage:
-    is_visible = Comment.author_id.not_in(select_hidden_user_ids(viewer_id))
-    rows, next_cursor = fetch_page(
-        db,
-        select_comments(memory_id).where(is_visible),
-        page_query=page_query,
-        timestamp_column=Comment.created_at,
-        id_column=Comment.id,
-        is_descending=True,
+    rows, next_cursor = SELECT_VISIBLE_COMMENTS.fetch_page(
+        db, page_query, memory_id=memory_id, viewer_id=viewer_id
     )
     return CommentPage(items=[build_comment_detail(row) for row in rows], next_cursor=next_cursor)
 
@@ -59,8 +67,8 @@ def create_comment(
     )
     if inserted_id:
         publish_memory_event(db, name="memory:comment", memory=memory, actor_id=author_id)
-    row = db.execute(
-        select_comments(memory.id).where(Comment.id == request.id, Comment.author_id == author_id)
+    row = execute_statement(
+        db, SELECT_OWN_COMMENT, memory_id=memory.id, comment_id=request.id, viewer_id=author_id
     ).one_or_none()
     if row is None:
         raise ConflictError("comment_id_taken", f"id {request.id} is in use", field="id")

@@ -1,14 +1,26 @@
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import (
+    bindparam,
+    select,
+)
 from sqlalchemy.orm import Session
 
-from thirdhalf.core.pagination import PageQuery, fetch_page
+from thirdhalf.core.pagination import PagedSelect, PageQuery
 from thirdhalf.memories.access import publish_memory_event
 from thirdhalf.memories.models import Like, Memory
 from thirdhalf.memories.schemas import LikePage
-from thirdhalf.users.blocks import select_hidden_user_ids
+from thirdhalf.users.blocks import HIDDEN_USER_IDS
 from thirdhalf.users.schemas import USER_SUMMARY_COLUMNS, build_user_summary
+
+SELECT_LIKES = PagedSelect(
+    select(*USER_SUMMARY_COLUMNS)
+    .join(Like)
+    .where(Like.memory_id == bindparam("memory_id"), Like.user_id.not_in(HIDDEN_USER_IDS)),
+    timestamp_column=Like.created_at,
+    id_column=Like.user_id,
+    is_descending=True,
+)
 
 
 def set_like(db: Session, *, memory: Memory, user_id: UUID, is_liked: bool) -> None:
@@ -24,14 +36,7 @@ def set_like(db: Session, *, memory: Memory, user_id: UUID, is_liked: bool) -> N
 
 
 def list_likes(db: Session, *, memory_id: UUID, viewer_id: UUID, page_query: PageQuery) -> LikePage:
-    rows, next_cursor = fetch_page(
-        db,
-        select(*USER_SUMMARY_COLUMNS)
-        .join(Like)
-        .where(Like.memory_id == memory_id, Like.user_id.not_in(select_hidden_user_ids(viewer_id))),
-        page_query=page_query,
-        timestamp_column=Like.created_at,
-        id_column=Like.user_id,
-        is_descending=True,
+    rows, next_cursor = SELECT_LIKES.fetch_page(
+        db, page_query, memory_id=memory_id, viewer_id=viewer_id
     )
     return LikePage(items=[build_user_summary(row) for row in rows], next_cursor=next_cursor)

@@ -4,7 +4,7 @@ from uuid import UUID
 from fastapi import APIRouter, Query
 
 from thirdhalf.auth.dependencies import CurrentUser
-from thirdhalf.core.database import open_transaction
+from thirdhalf.core.database import open_reader, open_transaction
 from thirdhalf.core.errors import ForbiddenError
 from thirdhalf.core.pagination import PageQuery
 from thirdhalf.memories import comments, likes, listing, posting
@@ -34,7 +34,7 @@ def require_author(item: Memory | Comment, user_id: UUID) -> None:
 
 @router.get("/sessions/{session_id}/memories")
 def list_memories(session_id: UUID, query: PageParameters, user: CurrentUser) -> MemoryPage:
-    with open_transaction() as db:
+    with open_reader() as db:
         get_member(db, session_id=session_id, user_id=user.id)
         return listing.list_memories(db, session_id=session_id, viewer_id=user.id, page_query=query)
 
@@ -57,7 +57,7 @@ def delete_memory(memory_id: UUID, user: CurrentUser) -> None:
 
 @router.get("/memories/{memory_id}/likes")
 def list_likes(memory_id: UUID, query: PageParameters, user: CurrentUser) -> LikePage:
-    with open_transaction() as db:
+    with open_reader() as db:
         get_visible_memory(db, memory_id=memory_id, viewer_id=user.id)
         return likes.list_likes(db, memory_id=memory_id, viewer_id=user.id, page_query=query)
 
@@ -72,7 +72,7 @@ def set_like(memory_id: UUID, body: LikeRequest, user: CurrentUser) -> MemoryDet
 
 @router.get("/memories/{memory_id}/comments")
 def list_comments(memory_id: UUID, query: PageParameters, user: CurrentUser) -> CommentPage:
-    with open_transaction() as db:
+    with open_reader() as db:
         get_visible_memory(db, memory_id=memory_id, viewer_id=user.id)
         return comments.list_comments(db, memory_id=memory_id, viewer_id=user.id, page_query=query)
 

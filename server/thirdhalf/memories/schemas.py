@@ -4,8 +4,9 @@ from uuid import UUID
 
 from pydantic import Field
 
-from thirdhalf.core.pagination import AnyRow, Page
+from thirdhalf.core.pagination import Page
 from thirdhalf.core.schemas import Schema
+from thirdhalf.core.statements import AnyRow
 from thirdhalf.core.text import SingleLine
 from thirdhalf.media.schemas import MediaDetail
 from thirdhalf.users.avatars import build_avatar

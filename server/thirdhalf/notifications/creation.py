@@ -1,28 +1,51 @@
 from collections.abc import Iterable
 from uuid import UUID, uuid4, uuid5
 
-from sqlalchemy.dialects.postgresql import Insert, insert
+from sqlalchemy import (
+    ARRAY,
+    Uuid,
+    bindparam,
+    func,
+    select,
+)
+from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
 from thirdhalf.core.database import run_after_commit
+from thirdhalf.core.statements import execute_statement
 from thirdhalf.notifications.email_fallback import cancel_outdated_emails, get_email_due_time
 from thirdhalf.notifications.models import Notification, NotificationKind
 from thirdhalf.notifications.tasks import push_notifications
 
+SHARED_COLUMNS = (
+    Notification.kind,
+    Notification.session_id,
+    Notification.conversation_id,
+    Notification.source_id,
+    Notification.actor_id,
+    Notification.title,
+    Notification.body,
+    Notification.email_due_at,
+)
+# Arrays keep the SQL identical for any number of recipients, so it stays prepared.
+INSERT_NOTIFICATIONS = insert(Notification).from_select(
+    [Notification.id, Notification.user_id, *SHARED_COLUMNS],
+    select(
+        func.unnest(bindparam("ids", type_=ARRAY(Uuid))),
+        func.unnest(bindparam("user_ids", type_=ARRAY(Uuid))),
+        *(bindparam(column.key, type_=column.type) for column in SHARED_COLUMNS),
+    ),
+)
+INSERT_MISSING_NOTIFICATIONS = INSERT_NOTIFICATIONS.on_conflict_do_nothing()
+REPLACE_CONVERSATION_NOTIFICATIONS = INSERT_NOTIFICATIONS.on_conflict_do_update(
+    index_elements=[Notification.conversation_id, Notification.user_id],
+    index_where=Notification.conversation_id.is_not(None),
+    set_=dict(INSERT_NOTIFICATIONS.excluded.items()),
+)
+
 
 def derive_notification_id(*, user_id: UUID, event_key: str) -> UUID:
     return uuid5(user_id, event_key)
-
-
-def build_insert(*, replaces_conversation_row: bool) -> Insert:
-    statement = insert(Notification)
-    if not replaces_conversation_row:
-        return statement.on_conflict_do_nothing()
-    return statement.on_conflict_do_update(
-        index_elements=[Notification.conversation_id, Notification.user_id],
-        index_where=Notification.conversation_id.is_not(None),
-        set_=dict(statement.excluded.items()),
-    )
 
 
 def create_notifications(
@@ -49,22 +72,22 @@ def create_notifications(
         return
     if session_id:
         cancel_outdated_emails(db, user_ids=recipient_ids, kind=kind, session_id=session_id)
-    rows = [
-        {
-            "id": derive_notification_id(user_id=user_id, event_key=event_key)
-            if event_key
-            else uuid4(),
-            "user_id": user_id,
-            "kind": kind,
-            "session_id": session_id,
-            "conversation_id": conversation_id,
-            "source_id": source_id,
-            "actor_id": actor_id,
-            "title": title,
-            "body": body,
-            "email_due_at": get_email_due_time(kind),
-        }
+    notification_ids = [
+        derive_notification_id(user_id=user_id, event_key=event_key) if event_key else uuid4()
         for user_id in recipient_ids
     ]
-    db.execute(build_insert(replaces_conversation_row=conversation_id is not None), rows)
+    execute_statement(
+        db,
+        REPLACE_CONVERSATION_NOTIFICATIONS if conversation_id else INSERT_MISSING_NOTIFICATIONS,
+        ids=notification_ids,
+        user_ids=recipient_ids,
+        kind=kind,
+        session_id=session_id,
+        conversation_id=conversation_id,
+        source_id=source_id,
+        actor_id=actor_id,
+        title=title,
+        body=body,
+        email_due_at=get_email_due_time(kind),
+    )
     run_after_commit(db, push_notifications.delay)

@@ -1,10 +1,9 @@
 """Which notifications are emailed when they stay unread, and to whom."""
 
-from collections.abc import Iterable
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import and_, exists, select, update
+from sqlalchemy import and_, exists, update
 from sqlalchemy.orm import Session
 
 from thirdhalf.core.clock import get_now
@@ -28,11 +27,6 @@ IS_USER_EMAILABLE = and_(
         NotificationPreference.user_id == User.id, ~NotificationPreference.is_email_enabled
     ),
 )
-
-
-def list_emailable_user_ids(db: Session, *, user_ids: Iterable[UUID]) -> list[UUID]:
-    """Return those of `user_ids` who have a verified address and have not turned emails off."""
-    return list(db.scalars(select(User.id).where(User.id.in_(list(user_ids)), IS_USER_EMAILABLE)))
 
 
 def get_email_due_time(kind: NotificationKind) -> datetime | None:

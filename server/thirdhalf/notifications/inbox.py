@@ -3,34 +3,44 @@
 from collections.abc import Iterable
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, delete, func, or_, select, update
+from sqlalchemy import (
+    ColumnElement,
+    delete,
+    func,
+    or_,
+    select,
+    update,
+)
 from sqlalchemy.orm import Session
 
 from thirdhalf.core.events import get_user_room, publish_event
-from thirdhalf.core.pagination import PageQuery, fetch_page
+from thirdhalf.core.pagination import PagedSelect, PageQuery
 from thirdhalf.core.schemas import Schema
+from thirdhalf.core.statements import execute_statement
 from thirdhalf.notifications.models import Notification, NotificationPreference
 from thirdhalf.notifications.schemas import NotificationDetail, NotificationPage
+from thirdhalf.users.blocks import VIEWER_ID
 
 DETAIL_COLUMNS = [getattr(Notification, name) for name in NotificationDetail.model_fields]
 
 
+SELECT_NOTIFICATIONS = PagedSelect(
+    select(*DETAIL_COLUMNS).where(Notification.user_id == VIEWER_ID),
+    timestamp_column=Notification.created_at,
+    id_column=Notification.id,
+    is_descending=True,
+)
+COUNT_UNREAD = select(func.count()).where(Notification.user_id == VIEWER_ID, ~Notification.is_read)
+
+
 def list_notifications(db: Session, *, user_id: UUID, page_query: PageQuery) -> NotificationPage:
-    rows, next_cursor = fetch_page(
-        db,
-        select(*DETAIL_COLUMNS).where(Notification.user_id == user_id),
-        page_query=page_query,
-        timestamp_column=Notification.created_at,
-        id_column=Notification.id,
-        is_descending=True,
-    )
-    items = [NotificationDetail.model_validate(row, from_attributes=True) for row in rows]
+    rows, next_cursor = SELECT_NOTIFICATIONS.fetch_page(db, page_query, viewer_id=user_id)
+    items = [NotificationDetail(**row._asdict()) for row in rows]
     return NotificationPage(items=items, next_cursor=next_cursor)
 
 
 def count_unread_notifications(db: Session, *, user_id: UUID) -> int:
-    statement = select(func.count()).where(Notification.user_id == user_id, ~Notification.is_read)
-    return db.execute(statement).scalar_one()
+    return int(execute_statement(db, COUNT_UNREAD, viewer_id=user_id).scalar_one())
 
 
 def publish_inbox_change(db: Session, *, user_ids: Iterable[UUID]) -> None:

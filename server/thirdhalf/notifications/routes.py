@@ -4,7 +4,7 @@ from uuid import UUID
 from fastapi import APIRouter, Query
 
 from thirdhalf.auth.dependencies import SignedInUser
-from thirdhalf.core.database import open_transaction
+from thirdhalf.core.database import open_reader, open_transaction
 from thirdhalf.core.pagination import PageQuery
 from thirdhalf.notifications import inbox, preferences, push
 from thirdhalf.notifications.models import Notification
@@ -24,19 +24,19 @@ router = APIRouter(tags=["notifications"])
 def list_notifications(
     page_query: Annotated[PageQuery, Query()], user: SignedInUser
 ) -> NotificationPage:
-    with open_transaction() as db:
+    with open_reader() as db:
         return inbox.list_notifications(db, user_id=user.id, page_query=page_query)
 
 
 @router.get("/notifications/unread-count")
 def count_unread_notifications(user: SignedInUser) -> UnreadNotificationCount:
-    with open_transaction() as db:
+    with open_reader() as db:
         return UnreadNotificationCount(count=inbox.count_unread_notifications(db, user_id=user.id))
 
 
 @router.get("/notifications/recent-alerts")
 def list_recent_alerts(user: SignedInUser) -> PushMessageList:
-    with open_transaction() as db:
+    with open_reader() as db:
         return PushMessageList(items=push.list_recent_push_messages(db, user_id=user.id))
 
 
@@ -60,7 +60,7 @@ def mark_session_notifications_read(session_id: UUID, user: SignedInUser) -> Non
 
 @router.get("/me/notification-settings")
 def get_notification_settings(user: SignedInUser) -> NotificationSettings:
-    with open_transaction() as db:
+    with open_reader() as db:
         return preferences.get_notification_settings(db, user_id=user.id)
 
 

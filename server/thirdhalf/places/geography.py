@@ -1,7 +1,7 @@
 from typing import Any
 
 from geoalchemy2 import Geography
-from sqlalchemy import ColumnElement, Computed, func
+from sqlalchemy import ColumnElement, Computed, Double, bindparam, func, literal_column
 from sqlalchemy.orm import MappedColumn, mapped_column
 
 
@@ -14,5 +14,9 @@ def define_location_column(*, lat_column: str, lon_column: str) -> MappedColumn[
     )
 
 
-def build_point(*, lat: float, lon: float) -> ColumnElement[Any]:
-    return func.geography(func.ST_Point(lon, lat, 4326))
+def bind_point(lat_parameter: str, lon_parameter: str) -> ColumnElement[Any]:
+    lat, lon = bindparam(lat_parameter, type_=Double), bindparam(lon_parameter, type_=Double)
+    return func.geography(func.ST_Point(lon, lat, literal_column("4326")))
+
+
+ORIGIN = bind_point("lat", "lon")

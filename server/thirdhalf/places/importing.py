@@ -18,7 +18,7 @@ BUNDLED_EXTRACT_PATH = Path(__file__).parent / "data" / "helsinki.osm.pbf"
 def import_records(db: Session, records: Iterable[PlaceRecord]) -> int:
     place_count = store_places(db, records)
     # Searches must use the indexes at once, not after the next autovacuum.
-    db.execute(text("SELECT gin_clean_pending_list('ix_places_spot_search_text')"))
+    db.execute(text("SELECT gin_clean_pending_list('ix_places_town_search')"))
     db.execute(text("ANALYZE places"))
     return place_count
 

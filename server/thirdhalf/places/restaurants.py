@@ -1,16 +1,32 @@
 from dataclasses import dataclass
 from datetime import datetime
 
-from sqlalchemy import Float, func, select
+from sqlalchemy import (
+    Float,
+    Integer,
+    bindparam,
+    func,
+    select,
+)
 from sqlalchemy.orm import Session
 
-from thirdhalf.places.geography import build_point
+from thirdhalf.places.geography import ORIGIN
 from thirdhalf.places.models import IS_RESTAURANT, Place
 from thirdhalf.places.opening_hours import OpeningStatus, evaluate_opening_hours
 
 SEARCH_RADII_METERS = (1500, 5000)
 MAX_RESTAURANT_COUNT = 10
 MAX_CANDIDATE_COUNT = 100
+
+DISTANCE = Place.location.op("<->", return_type=Float[float]())(ORIGIN)
+SELECT_CANDIDATES = (
+    select(Place, DISTANCE)
+    .where(
+        IS_RESTAURANT, func.ST_DWithin(Place.location, ORIGIN, bindparam("radius", type_=Integer))
+    )
+    .order_by(DISTANCE)
+    .limit(MAX_CANDIDATE_COUNT)
+)
 
 
 @dataclass(frozen=True)
@@ -27,14 +43,9 @@ def find_nearby_restaurants(
 
     The result comes from the first search radius that contains any.
     """
-    origin = build_point(lat=lat, lon=lon)
-    distance = Place.location.op("<->", return_type=Float[float]())(origin)
     for radius_meters in SEARCH_RADII_METERS:
         candidates = db.execute(
-            select(Place, distance)
-            .where(IS_RESTAURANT, func.ST_DWithin(Place.location, origin, radius_meters))
-            .order_by(distance)
-            .limit(MAX_CANDIDATE_COUNT)
+            SELECT_CANDIDATES, {"lat": lat, "lon": lon, "radius": radius_meters}
         )
         restaurants = []
         for place, meters in candidates:

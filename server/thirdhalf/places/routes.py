@@ -4,7 +4,7 @@ from fastapi import APIRouter, Depends, Query
 
 from thirdhalf.auth.dependencies import get_signed_in_user
 from thirdhalf.core.clock import get_now
-from thirdhalf.core.database import open_transaction
+from thirdhalf.core.database import open_reader
 from thirdhalf.core.schemas import Latitude, Longitude
 from thirdhalf.places import search
 from thirdhalf.places.schemas import LocalTime, SpotList
@@ -19,7 +19,7 @@ def search_spots(
     lat: Latitude | None = None,
     lon: Longitude | None = None,
 ) -> SpotList:
-    with open_transaction() as db:
+    with open_reader() as db:
         return SpotList(items=search.search_spots(db, query=query, lat=lat, lon=lon))
 
 

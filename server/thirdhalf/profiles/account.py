@@ -1,13 +1,25 @@
 from uuid import UUID
 
+from sqlalchemy import (
+    bindparam,
+    select,
+)
 from sqlalchemy.orm import Session
 
 from thirdhalf.core.clock import get_now
+from thirdhalf.core.statements import execute_statement
 from thirdhalf.media.attachments import attach_media, discard_media
 from thirdhalf.media.models import MediaType
 from thirdhalf.profiles.schemas import AccountUpdate
 from thirdhalf.users.locking import get_user_for_update
 from thirdhalf.users.models import User
+from thirdhalf.users.schemas import Account, build_account
+
+SELECT_USER = select(User.__table__).where(User.id == bindparam("user_id"))
+
+
+def get_account(db: Session, *, user_id: UUID) -> Account:
+    return build_account(execute_statement(db, SELECT_USER, user_id=user_id).one())
 
 
 def replace_photo(db: Session, *, user: User, photo_id: UUID | None) -> None:

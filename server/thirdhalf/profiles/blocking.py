@@ -1,28 +1,33 @@
 from uuid import UUID
 
-from sqlalchemy import delete, select, tuple_
+from sqlalchemy import (
+    delete,
+    select,
+    tuple_,
+)
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
 from thirdhalf.core.errors import InvalidInputError
-from thirdhalf.core.pagination import PageQuery, fetch_page
+from thirdhalf.core.pagination import PagedSelect, PageQuery
 from thirdhalf.profiles.schemas import BlockedUserPage
+from thirdhalf.users.blocks import VIEWER_ID
 from thirdhalf.users.models import Block, Contact, User
 from thirdhalf.users.schemas import USER_SUMMARY_COLUMNS, build_user_summary
 from thirdhalf.users.visibility import get_visible_user
 
+SELECT_BLOCKED_USERS = PagedSelect(
+    select(*USER_SUMMARY_COLUMNS)
+    .join(Block, Block.blocked_id == User.id)
+    .where(Block.blocker_id == VIEWER_ID),
+    timestamp_column=Block.created_at,
+    id_column=Block.blocked_id,
+    is_descending=True,
+)
+
 
 def list_blocked_users(db: Session, *, blocker_id: UUID, query: PageQuery) -> BlockedUserPage:
-    rows, next_cursor = fetch_page(
-        db,
-        select(*USER_SUMMARY_COLUMNS)
-        .join(Block, Block.blocked_id == User.id)
-        .where(Block.blocker_id == blocker_id),
-        page_query=query,
-        timestamp_column=Block.created_at,
-        id_column=Block.blocked_id,
-        is_descending=True,
-    )
+    rows, next_cursor = SELECT_BLOCKED_USERS.fetch_page(db, query, viewer_id=blocker_id)
     return BlockedUserPage(items=[build_user_summary(row) for row in rows], next_cursor=next_cursor)
 
 

@@ -1,30 +1,33 @@
 from uuid import UUID
 
-from sqlalchemy import delete, select
+from sqlalchemy import (
+    delete,
+    select,
+)
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
 from thirdhalf.core.errors import ConflictError, InvalidInputError
-from thirdhalf.core.pagination import PageQuery, fetch_page
-from thirdhalf.profiles.played_sessions import build_shared_session_count
+from thirdhalf.core.pagination import PagedSelect, PageQuery
+from thirdhalf.profiles.played_sessions import SHARED_SESSION_COUNT
 from thirdhalf.profiles.schemas import ContactPage, ContactSummary
-from thirdhalf.users.blocks import is_blocked
+from thirdhalf.users.blocks import VIEWER_ID, is_blocked
 from thirdhalf.users.models import Contact, User
 from thirdhalf.users.schemas import USER_SUMMARY_COLUMNS, build_user_summary
-from thirdhalf.users.visibility import build_listed_user_condition, get_visible_user
+from thirdhalf.users.visibility import IS_LISTED_USER, get_visible_user
+
+SELECT_CONTACTS = PagedSelect(
+    select(*USER_SUMMARY_COLUMNS, SHARED_SESSION_COUNT)
+    .join(Contact, Contact.contact_id == User.id)
+    .where(Contact.owner_id == VIEWER_ID, IS_LISTED_USER),
+    timestamp_column=Contact.created_at,
+    id_column=Contact.contact_id,
+    is_descending=False,
+)
 
 
 def list_contacts(db: Session, *, owner_id: UUID, query: PageQuery) -> ContactPage:
-    rows, next_cursor = fetch_page(
-        db,
-        select(*USER_SUMMARY_COLUMNS, build_shared_session_count(owner_id))
-        .join(Contact, Contact.contact_id == User.id)
-        .where(Contact.owner_id == owner_id, build_listed_user_condition(owner_id)),
-        page_query=query,
-        timestamp_column=Contact.created_at,
-        id_column=Contact.contact_id,
-        is_descending=False,
-    )
+    rows, next_cursor = SELECT_CONTACTS.fetch_page(db, query, viewer_id=owner_id)
     items = [
         ContactSummary(
             **dict(build_user_summary(row)), shared_session_count=row.shared_session_count

@@ -1,14 +1,18 @@
 """A member plays a session unless they declined it or stayed on its waitlist."""
 
-from uuid import UUID
-
-from sqlalchemy import Label, Select, func, select
+from sqlalchemy import (
+    Select,
+    func,
+    select,
+)
 from sqlalchemy.orm import aliased
 
+from thirdhalf.core.statements import inline_text
 from thirdhalf.sessions.models import Attendance, Participant, SessionStatus, SportSession
+from thirdhalf.users.blocks import VIEWER_ID
 from thirdhalf.users.models import User
 
-PLAYING_ATTENDANCES = (Attendance.UNANSWERED, Attendance.CONFIRMED)
+PLAYING_ATTENDANCES = (inline_text(Attendance.UNANSWERED), inline_text(Attendance.CONFIRMED))
 
 OtherPlayer = aliased(Participant)
 IS_OTHER_PLAYER = (
@@ -18,25 +22,24 @@ IS_OTHER_PLAYER = (
 )
 
 
-def select_player_sessions(user_id: UUID, *statuses: SessionStatus) -> Select[()]:
-    """Select from the sessions in `statuses` that `user_id` plays. The caller adds the columns."""
+def select_player_sessions(*statuses: SessionStatus) -> Select[()]:
+    """Select from the sessions in `statuses` that the viewer plays. The caller adds the columns."""
     return (
         select()
         .join_from(Participant, SportSession, SportSession.id == Participant.session_id)
         .where(
-            Participant.user_id == user_id,
+            Participant.user_id == VIEWER_ID,
             Participant.attendance.in_(PLAYING_ATTENDANCES),
-            SportSession.status.in_(statuses),
+            SportSession.status.in_([inline_text(status) for status in statuses]),
         )
     )
 
 
-def build_shared_session_count(viewer_id: UUID) -> Label[int]:
-    """Return a column of a `User` query: the done sessions that both users played."""
-    return (
-        select_player_sessions(viewer_id, SessionStatus.DONE)
-        .add_columns(func.count())
-        .join(OtherPlayer, IS_OTHER_PLAYER)
-        .where(OtherPlayer.user_id == User.id)
-        .label("shared_session_count")
-    )
+# A column of a `User` query: the done sessions that the user and the viewer both played.
+SHARED_SESSION_COUNT = (
+    select_player_sessions(SessionStatus.DONE)
+    .add_columns(func.count())
+    .join(OtherPlayer, IS_OTHER_PLAYER)
+    .where(OtherPlayer.user_id == User.id)
+    .label("shared_session_count")
+)

@@ -4,7 +4,7 @@ from uuid import UUID
 from fastapi import APIRouter, Query
 
 from thirdhalf.auth.dependencies import CurrentUser, SignedInUser
-from thirdhalf.core.database import open_transaction
+from thirdhalf.core.database import open_reader, open_transaction
 from thirdhalf.core.pagination import PageQuery
 from thirdhalf.profiles import account, blocking, contacts, teammates, user_profile, weekly_progress
 from thirdhalf.profiles.schemas import (
@@ -15,7 +15,6 @@ from thirdhalf.profiles.schemas import (
     UserProfile,
     WeeklyProgress,
 )
-from thirdhalf.users.models import User
 from thirdhalf.users.schemas import Account, build_account
 
 router = APIRouter(tags=["profiles"])
@@ -23,8 +22,8 @@ router = APIRouter(tags=["profiles"])
 
 @router.get("/me")
 def get_account(user: SignedInUser) -> Account:
-    with open_transaction() as db:
-        return build_account(db.get_one(User, user.id))
+    with open_reader() as db:
+        return account.get_account(db, user_id=user.id)
 
 
 @router.patch("/me")
@@ -37,13 +36,13 @@ def update_account(body: AccountUpdate, user: SignedInUser) -> Account:
 def get_weekly_progress(
     time_zone: Annotated[str, Query(alias="timeZone")], user: CurrentUser
 ) -> WeeklyProgress:
-    with open_transaction() as db:
+    with open_reader() as db:
         return weekly_progress.get_weekly_progress(db, user_id=user.id, time_zone=time_zone)
 
 
 @router.get("/me/contacts")
 def list_contacts(query: Annotated[PageQuery, Query()], user: CurrentUser) -> ContactPage:
-    with open_transaction() as db:
+    with open_reader() as db:
         return contacts.list_contacts(db, owner_id=user.id, query=query)
 
 
@@ -61,13 +60,13 @@ def remove_contact(user_id: UUID, user: CurrentUser) -> None:
 
 @router.get("/me/teammates")
 def list_teammates(query: Annotated[PageQuery, Query()], user: CurrentUser) -> TeammatePage:
-    with open_transaction() as db:
+    with open_reader() as db:
         return teammates.list_teammates(db, user_id=user.id, query=query)
 
 
 @router.get("/me/blocks")
 def list_blocked_users(query: Annotated[PageQuery, Query()], user: CurrentUser) -> BlockedUserPage:
-    with open_transaction() as db:
+    with open_reader() as db:
         return blocking.list_blocked_users(db, blocker_id=user.id, query=query)
 
 
@@ -85,5 +84,5 @@ def unblock_user(user_id: UUID, user: CurrentUser) -> None:
 
 @router.get("/users/{user_id}")
 def get_user_profile(user_id: UUID, user: CurrentUser) -> UserProfile:
-    with open_transaction() as db:
+    with open_reader() as db:
         return user_profile.get_user_profile(db, user_id=user_id, viewer_id=user.id)

@@ -2,7 +2,11 @@
 
 from uuid import UUID
 
-from sqlalchemy import select, update
+from sqlalchemy import (
+    bindparam,
+    select,
+    update,
+)
 from sqlalchemy.orm import Session
 
 from thirdhalf.core.clock import get_now
@@ -16,6 +20,25 @@ from thirdhalf.sessions.models import (
 )
 from thirdhalf.users.models import User
 
+INCREMENT_REVISION = (
+    select(SportSession)
+    .from_statement(
+        update(SportSession)
+        .where(SportSession.id == bindparam("session_id"))
+        .values(revision=SportSession.revision + 1)
+        .returning(SportSession)
+    )
+    .execution_options(populate_existing=True)
+)
+SELECT_MEMBER = select(Participant).filter_by(
+    session_id=bindparam("session_id"), user_id=bindparam("user_id")
+)
+SELECT_PARTICIPANTS = (
+    select(Participant)
+    .filter_by(session_id=bindparam("session_id"))
+    .order_by(Participant.joined_at)
+)
+
 
 class SessionNotFoundError(NotFoundError):
     def __init__(self, session_id: UUID) -> None:
@@ -26,20 +49,14 @@ class SessionNotFoundError(NotFoundError):
 
 def get_session_for_update(db: Session, *, session_id: UUID) -> SportSession:
     """Increment the session's revision, which also locks its row until the commit."""
-    session = db.scalar(
-        update(SportSession)
-        .where(SportSession.id == session_id)
-        .values(revision=SportSession.revision + 1)
-        .returning(SportSession)
-        .execution_options(populate_existing=True, synchronize_session=False)
-    )
+    session: SportSession | None = db.scalar(INCREMENT_REVISION, {"session_id": session_id})
     if session is None:
         raise SessionNotFoundError(session_id)
     return session
 
 
 def find_member(db: Session, *, session_id: UUID, user_id: UUID) -> Participant | None:
-    return db.scalar(select(Participant).filter_by(session_id=session_id, user_id=user_id))
+    return db.scalar(SELECT_MEMBER, {"session_id": session_id, "user_id": user_id})
 
 
 def get_member(db: Session, *, session_id: UUID, user_id: UUID) -> Participant:
@@ -50,8 +67,7 @@ def get_member(db: Session, *, session_id: UUID, user_id: UUID) -> Participant:
 
 
 def list_participants(db: Session, *, session_id: UUID) -> list[Participant]:
-    statement = select(Participant).filter_by(session_id=session_id)
-    return list(db.scalars(statement.order_by(Participant.joined_at)))
+    return list(db.scalars(SELECT_PARTICIPANTS, {"session_id": session_id}))
 
 
 def get_participant(db: Session, *, session_id: UUID, participant_id: UUID) -> Participant:

@@ -4,7 +4,7 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
 from thirdhalf.conversations.session_conversations import (
-    add_conversation_member,
+    add_conversation_members,
     create_session_conversation,
 )
 from thirdhalf.core.errors import ConflictError
@@ -42,7 +42,7 @@ def create_session(
             raise ConflictError("session_id_taken", f"id {request.id} is in use", field="id")
         return None
     create_session_conversation(db, session_id=session.id)
-    add_conversation_member(db, session_id=session.id, user_id=organiser_id, sees_history=True)
+    add_conversation_members(db, session_id=session.id, user_ids=[organiser_id], sees_history=True)
     db.add(Participant(session_id=session.id, user_id=organiser_id))
     add_slots(db, session=session, slot_inputs=request.slots)
     return session

@@ -3,10 +3,16 @@
 import math
 from uuid import UUID
 
-from sqlalchemy import bindparam, func, select
+from sqlalchemy import (
+    ARRAY,
+    Uuid,
+    bindparam,
+    func,
+    select,
+)
 from sqlalchemy.orm import Session
 
-from thirdhalf.core.pagination import AnyRow
+from thirdhalf.core.statements import AnyRow, execute_statement, nest_rows
 from thirdhalf.places.time_zones import convert_to_wall_time, format_time_zone
 from thirdhalf.sessions.access import SessionNotFoundError
 from thirdhalf.sessions.calendar_file import build_calendar_event
@@ -35,7 +41,7 @@ from thirdhalf.users.models import User
 # 4.8 km/h on streets that are about a quarter longer than the straight line.
 WALKING_METERS_PER_MINUTE = 65
 
-SELECT_SESSION = select(SportSession.__table__).where(SportSession.id == bindparam("session_id"))
+
 SELECT_PARTICIPANTS = (
     select(
         Participant.id,
@@ -48,7 +54,7 @@ SELECT_PARTICIPANTS = (
         func.coalesce(Participant.guest_name, User.display_name).label("display_name"),
     )
     .outerjoin(User, User.id == Participant.user_id)
-    .where(Participant.session_id == bindparam("session_id"))
+    .where(Participant.session_id == SportSession.id)
     .order_by(Participant.joined_at, Participant.id)
 )
 SELECT_SLOTS = (
@@ -60,10 +66,11 @@ SELECT_SLOTS = (
             select(SlotVote.participant_id)
             .where(SlotVote.slot_id == Slot.id)
             .order_by(SlotVote.id)
-            .scalar_subquery()
+            .scalar_subquery(),
+            type_=ARRAY(Uuid),
         ).label("voter_ids"),
     )
-    .where(Slot.session_id == bindparam("session_id"))
+    .where(Slot.session_id == SportSession.id)
     .order_by(Slot.start)
 )
 SELECT_OPTIONS = (
@@ -73,12 +80,20 @@ SELECT_OPTIONS = (
             select(RestaurantVote.participant_id)
             .where(RestaurantVote.option_id == RestaurantOption.id)
             .order_by(RestaurantVote.created_at)
-            .scalar_subquery()
+            .scalar_subquery(),
+            type_=ARRAY(Uuid),
         ).label("voter_ids"),
     )
-    .where(RestaurantOption.session_id == bindparam("session_id"))
+    .where(RestaurantOption.session_id == SportSession.id)
     .order_by(RestaurantOption.distance_meters.nulls_first(), RestaurantOption.name)
 )
+# One statement reads one snapshot, so the revision always matches the votes.
+SELECT_SESSION = select(
+    SportSession.__table__,
+    nest_rows(SELECT_PARTICIPANTS).label("participants"),
+    nest_rows(SELECT_SLOTS).label("slots"),
+    nest_rows(SELECT_OPTIONS).label("options"),
+).where(SportSession.id == bindparam("session_id"))
 
 
 def build_participant(row: AnyRow, *, organiser_id: UUID, show_names: bool) -> ParticipantDetail:
@@ -123,23 +138,19 @@ def get_session_detail(
     db: Session, *, session_id: UUID, user_id: UUID | None = None, guest_id: UUID | None = None
 ) -> SessionDetail:
     """Return the session as the user or guest sees it. Non-participants get initials, not names."""
-    parameters = {"session_id": session_id}
-    session = db.execute(SELECT_SESSION, parameters).one_or_none()
+    session = execute_statement(db, SELECT_SESSION, session_id=session_id).one_or_none()
     if session is None:
         raise SessionNotFoundError(session_id)
-    participant_rows = db.execute(SELECT_PARTICIPANTS, parameters).all()
-    members = {row.user_id: row for row in participant_rows if row.user_id is not None}
+    members = {row.user_id: row for row in session.participants if row.user_id is not None}
     viewer_id = members[user_id].id if user_id in members else guest_id
     is_participant = viewer_id is not None
-    slots = [
-        build_slot(row, time_zone=session.time_zone) for row in db.execute(SELECT_SLOTS, parameters)
-    ]
+    slots = [build_slot(row, time_zone=session.time_zone) for row in session.slots]
 
     options: list[RestaurantOptionDetail] = []
     calendar_event = None
     is_restaurant_pending = False
     if session.locked_slot_id is not None:
-        options = [build_option(row) for row in db.execute(SELECT_OPTIONS, parameters)]
+        options = [build_option(row) for row in session.options]
         calendar_event = build_calendar_event(
             sport=session.sport,
             spot_name=session.spot_name,
@@ -181,7 +192,7 @@ def get_session_detail(
         slots=slots,
         participants=[
             build_participant(row, organiser_id=session.organiser_id, show_names=is_participant)
-            for row in participant_rows
+            for row in session.participants
         ],
         restaurant_options=options,
         calendar_event=calendar_event,

@@ -1,18 +1,26 @@
 """Socket events for the members of a session."""
 
+from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import (
+    bindparam,
+    select,
+)
 from sqlalchemy.orm import Session
 
 from thirdhalf.core.events import get_member_room, get_user_room, publish_event
+from thirdhalf.core.statements import execute_statement
 from thirdhalf.sessions.models import Participant, SportSession
 from thirdhalf.sessions.response_schemas import SessionEvent
 
+SELECT_MEMBER_IDS = select(Participant.user_id).where(
+    Participant.session_id == bindparam("session_id"), Participant.user_id.is_not(None)
+)
 
-def list_member_ids(db: Session, *, session_id: UUID) -> list[UUID]:
-    user_ids = db.scalars(select(Participant.user_id).filter_by(session_id=session_id))
-    return [user_id for user_id in user_ids if user_id is not None]
+
+def list_member_ids(db: Session, *, session_id: UUID) -> Sequence[UUID]:
+    return execute_statement(db, SELECT_MEMBER_IDS, session_id=session_id).scalars().all()
 
 
 def build_session_event(session: SportSession) -> SessionEvent:

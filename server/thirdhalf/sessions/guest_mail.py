@@ -1,8 +1,12 @@
 """Email updates for guests who have confirmed an address."""
 
+from collections.abc import Sequence
 from uuid import UUID, uuid4
 
-from sqlalchemy import select
+from sqlalchemy import (
+    bindparam,
+    select,
+)
 from sqlalchemy.orm import Session
 
 from thirdhalf.core.runtime import get_settings
@@ -17,6 +21,8 @@ from thirdhalf.sessions.titles import format_session_title
 
 TOKEN_PURPOSE = "guest-subscription"
 
+SELECT_SUBSCRIPTION = select(GuestSubscription).filter_by(participant_id=bindparam("guest_id"))
+
 
 def build_subscription_url(subscription: GuestSubscription, action: str) -> str:
     token = create_link_token(subscription.id.hex, purpose=TOKEN_PURPOSE)
@@ -24,7 +30,17 @@ def build_subscription_url(subscription: GuestSubscription, action: str) -> str:
 
 
 def find_subscription(db: Session, *, guest_id: UUID) -> GuestSubscription | None:
-    return db.scalar(select(GuestSubscription).filter_by(participant_id=guest_id))
+    return db.scalar(SELECT_SUBSCRIPTION, {"guest_id": guest_id})
+
+
+def list_confirmed_subscriptions(
+    db: Session, *, guest_ids: list[UUID]
+) -> Sequence[GuestSubscription]:
+    return db.scalars(
+        select(GuestSubscription).where(
+            GuestSubscription.participant_id.in_(guest_ids), GuestSubscription.is_confirmed
+        )
+    ).all()
 
 
 def resolve_subscription_token(db: Session, *, token: str) -> GuestSubscription | None:
@@ -62,11 +78,7 @@ def email_guests(
     guest_ids = [guest.id for guest in guests if guest.user_id is None]
     if not guest_ids:
         return
-    subscriptions = db.scalars(
-        select(GuestSubscription).where(
-            GuestSubscription.participant_id.in_(guest_ids), GuestSubscription.is_confirmed
-        )
-    ).all()
+    subscriptions = list_confirmed_subscriptions(db, guest_ids=guest_ids)
     calendar_file = None
     if subscriptions and session.locked_slot_id is not None:
         detail = get_session_detail(db, session_id=session.id, guest_id=guest_ids[0])

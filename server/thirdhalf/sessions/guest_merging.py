@@ -18,7 +18,7 @@ from thirdhalf.sessions.models import (
     SlotVote,
     SportSession,
 )
-from thirdhalf.sessions.participants import add_participant, require_admission
+from thirdhalf.sessions.participants import add_participants, require_admission
 
 TOKEN_PURPOSE = "guest-merge"
 # Long enough to install the app and create an account.
@@ -74,7 +74,7 @@ def merge_guest(db: Session, *, session: SportSession, guest_id: UUID, user_id: 
     if member is None:
         require_admission(db, session=session, user_id=user_id)
         member = Participant(session_id=session.id, user_id=user_id)
-        add_participant(db, session=session, participant=member)
+        add_participants(db, session=session, participants=[member])
 
     has_slot_vote = move_votes(db, guest=guest, member=member)
     preferred = min(

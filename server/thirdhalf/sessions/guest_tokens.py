@@ -3,10 +3,14 @@
 import hashlib
 from uuid import UUID
 
-from sqlalchemy import Select, select
+from sqlalchemy import (
+    bindparam,
+    select,
+)
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
+from thirdhalf.core.statements import execute_statement
 from thirdhalf.sessions.models import GuestBrowser, Participant
 
 
@@ -14,19 +18,20 @@ def hash_token(token: str) -> str:
     return hashlib.sha256(token.encode()).hexdigest()
 
 
-def select_own_guests(guest_token: str) -> Select[Participant]:
-    """Select the participants that `guest_token` holds, latest answer first."""
-    return (
-        select(Participant)
-        .join(GuestBrowser, GuestBrowser.participant_id == Participant.id)
-        .where(GuestBrowser.token_hash == hash_token(guest_token))
-        .order_by(Participant.answered_at.desc().nulls_last())
-    )
+# The participants that a guest token holds, latest answer first.
+SELECT_OWN_GUESTS = (
+    select(Participant)
+    .join(GuestBrowser, GuestBrowser.participant_id == Participant.id)
+    .where(GuestBrowser.token_hash == bindparam("token_hash"))
+    .order_by(Participant.answered_at.desc().nulls_last())
+)
+SELECT_SESSION_GUESTS = SELECT_OWN_GUESTS.where(Participant.session_id == bindparam("session_id"))
+SELECT_LAST_NAME = SELECT_OWN_GUESTS.with_only_columns(Participant.guest_name).limit(1)
 
 
 def list_own_guests(db: Session, *, session_id: UUID, guest_token: str) -> list[Participant]:
-    statement = select_own_guests(guest_token).where(Participant.session_id == session_id)
-    return list(db.scalars(statement))
+    parameters = {"token_hash": hash_token(guest_token), "session_id": session_id}
+    return list(db.scalars(SELECT_SESSION_GUESTS, parameters))
 
 
 def get_active_guest(
@@ -39,8 +44,7 @@ def get_active_guest(
 
 def find_last_guest_name(db: Session, *, guest_token: str) -> str | None:
     """Return the name under which `guest_token` last answered in any session."""
-    guest = db.scalar(select_own_guests(guest_token).limit(1))
-    return guest.guest_name if guest else None
+    return execute_statement(db, SELECT_LAST_NAME, token_hash=hash_token(guest_token)).scalar()
 
 
 def add_guest_browser(db: Session, *, guest_id: UUID, guest_token: str) -> None:

@@ -12,7 +12,7 @@ from thirdhalf.sessions.access import get_participant, require_status
 from thirdhalf.sessions.announcements import notify_organiser, notify_participants
 from thirdhalf.sessions.events import list_member_ids, publish_vote_change
 from thirdhalf.sessions.models import OPEN_STATUSES, Participant, RemovedMember, SportSession
-from thirdhalf.sessions.participants import add_participant
+from thirdhalf.sessions.participants import add_participants
 from thirdhalf.sessions.titles import format_session_title
 from thirdhalf.users.blocks import select_hidden_user_ids
 from thirdhalf.users.models import Contact, User
@@ -49,8 +49,7 @@ def invite_contacts(db: Session, *, session: SportSession, user_ids: list[UUID])
         for user_id in dict.fromkeys(user_ids)
         if user_id not in member_ids
     ]
-    for invitee in invitees:
-        add_participant(db, session=session, participant=invitee)
+    add_participants(db, session=session, participants=invitees)
     db.execute(
         delete(RemovedMember).where(
             RemovedMember.session_id == session.id, RemovedMember.user_id.in_(user_ids)

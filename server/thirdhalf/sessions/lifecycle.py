@@ -27,7 +27,7 @@ from thirdhalf.sessions.models import (
 )
 from thirdhalf.sessions.restaurant_options import get_option, refresh_options
 from thirdhalf.sessions.restaurant_votes import find_sole_leader
-from thirdhalf.sessions.slot_votes import add_slot_votes
+from thirdhalf.sessions.slot_votes import add_slot_vote
 from thirdhalf.sessions.slots import get_slot
 from thirdhalf.sessions.titles import format_schedule, format_session_title
 
@@ -72,7 +72,7 @@ def lock_session(
         raise ConflictError("slot_in_past", f"slot {slot_id} started at {slot.start.isoformat()}")
     if adds_organiser_vote:
         organiser = get_member(db, session_id=session.id, user_id=session.organiser_id)
-        add_slot_votes(db, participant=organiser, slot_ids={slot_id})
+        add_slot_vote(db, participant=organiser, slot_id=slot_id)
     select_voter_ids = select(SlotVote.participant_id).filter_by(slot_id=slot_id)
     voter_ids = list(db.scalars(select_voter_ids.order_by(SlotVote.id)))
     if not voter_ids:

@@ -5,8 +5,8 @@ from sqlalchemy.orm import Session
 
 from thirdhalf.core.clock import get_now
 from thirdhalf.core.database import open_transaction
-from thirdhalf.core.pagination import AnyRow
 from thirdhalf.core.services import MailMessage
+from thirdhalf.core.statements import AnyRow
 from thirdhalf.mail.queue import queue_mail
 from thirdhalf.notifications.email_fallback import IS_USER_EMAILABLE, build_unsubscribe_url
 from thirdhalf.notifications.models import Notification

@@ -4,7 +4,7 @@ from sqlalchemy import func, select
 from sqlalchemy.orm import Session
 
 from thirdhalf.conversations.session_conversations import (
-    add_conversation_member,
+    add_conversation_members,
     remove_conversation_member,
 )
 from thirdhalf.core.errors import ConflictError, ForbiddenError
@@ -35,20 +35,24 @@ from thirdhalf.users.blocks import is_blocked
 MAX_PARTICIPANT_COUNT = 200
 
 
-def add_participant(db: Session, *, session: SportSession, participant: Participant) -> None:
-    """Store a new member or guest, who has not answered yet."""
+def add_participants(
+    db: Session, *, session: SportSession, participants: list[Participant]
+) -> None:
+    """Store new members or guests, who have not answered yet."""
     require_status(session, *OPEN_STATUSES)
-    participant_count = db.scalar(select(func.count()).where(Participant.session_id == session.id))
-    if (participant_count or 0) >= MAX_PARTICIPANT_COUNT:
-        message = f"session {session.id} has {MAX_PARTICIPANT_COUNT} participants already"
+    stored_count = db.scalars(
+        select(func.count()).where(Participant.session_id == session.id)
+    ).one()
+    if stored_count + len(participants) > MAX_PARTICIPANT_COUNT:
+        message = f"session {session.id} would exceed {MAX_PARTICIPANT_COUNT} participants"
         raise ConflictError("too_many_participants", message)
-    db.add(participant)
+    db.add_all(participants)
     db.flush()
-    if participant.user_id is not None:
-        add_conversation_member(
+    if user_ids := [item.user_id for item in participants if item.user_id is not None]:
+        add_conversation_members(
             db,
             session_id=session.id,
-            user_id=participant.user_id,
+            user_ids=user_ids,
             sees_history=session.visibility == Visibility.PRIVATE,
         )
 
@@ -88,7 +92,7 @@ def join_session(
     member = Participant(
         session_id=session.id, user_id=user_id, is_from_discover=not has_share_code
     )
-    add_participant(db, session=session, participant=member)
+    add_participants(db, session=session, participants=[member])
     if session.locked_slot_id is not None:
         request_place(session, list_participants(db, session_id=session.id), member)
     announce_arrival(db, session=session, participant=member)

@@ -7,13 +7,23 @@ from datetime import datetime, timedelta
 from uuid import UUID
 
 from pydantic import Field
-from sqlalchemy import ARRAY, Uuid, any_, literal, select
+from sqlalchemy import (
+    ARRAY,
+    Uuid,
+    any_,
+    literal,
+    select,
+)
 from sqlalchemy.orm import Session
 
 from thirdhalf.core.clock import get_now
 from thirdhalf.core.database import open_transaction
-from thirdhalf.core.pagination import AnyRow, AnySelect
 from thirdhalf.core.schemas import Schema
+from thirdhalf.core.statements import (
+    NOW,
+    AnyRow,
+    execute_statement,
+)
 from thirdhalf.core.text import isolate_direction
 from thirdhalf.notifications.creation import create_notifications, derive_notification_id
 from thirdhalf.notifications.models import Notification, NotificationKind
@@ -27,6 +37,7 @@ from thirdhalf.sessions.models import (
     SportSession,
 )
 from thirdhalf.sessions.slot_times import format_day_and_time
+from thirdhalf.users.blocks import VIEWER_ID
 
 REMINDER_LEAD_TIME = timedelta(hours=2)
 # Android's notifee keeps 50 scheduled notifications per app, and iOS 64.
@@ -45,18 +56,21 @@ class ReminderList(Schema):
     items: list[Reminder]
 
 
-def select_recipients() -> AnySelect:
-    """Select one row per member who may play and locked session that has not started."""
-    return (
-        select(Participant.user_id, Participant.session_id, Slot.start)
-        .add_columns(SportSession.sport, SportSession.spot_name, SportSession.time_zone)
-        .join_from(Participant, SportSession, SportSession.id == Participant.session_id)
-        .join(Slot, Slot.id == SportSession.locked_slot_id)
-        .where(SportSession.status.in_(SCHEDULED_STATUSES), Slot.start > get_now())
-        .where(Participant.user_id.is_not(None))
-        .where(Participant.attendance.not_in([Attendance.DECLINED, Attendance.WAITLISTED]))
-        .order_by(Slot.start, Participant.id)
-    )
+# One row per member who may play and locked session that has not started.
+SELECT_RECIPIENTS = (
+    select(Participant.user_id, Participant.session_id, Slot.start)
+    .add_columns(SportSession.sport, SportSession.spot_name, SportSession.time_zone)
+    .join_from(Participant, SportSession, SportSession.id == Participant.session_id)
+    .join(Slot, Slot.id == SportSession.locked_slot_id)
+    .where(SportSession.status.in_(SCHEDULED_STATUSES), Slot.start > NOW)
+    .where(Participant.user_id.is_not(None))
+    .where(Participant.attendance.not_in([Attendance.DECLINED, Attendance.WAITLISTED]))
+    .order_by(Slot.start, Participant.id)
+)
+SELECT_DUE_RECIPIENTS = SELECT_RECIPIENTS.where(Slot.start <= NOW + REMINDER_LEAD_TIME)
+SELECT_OWN_REMINDERS = SELECT_RECIPIENTS.where(Participant.user_id == VIEWER_ID).limit(
+    MAX_LOCAL_REMINDER_COUNT
+)
 
 
 def build_event_key(row: AnyRow) -> str:
@@ -80,9 +94,8 @@ def find_stored_ids(db: Session, *, reminders: list[Reminder]) -> set[UUID]:
 
 
 def store_due_reminders() -> None:
-    is_due = Slot.start <= get_now() + REMINDER_LEAD_TIME
     with open_transaction() as db:
-        rows = db.execute(select_recipients().where(is_due)).all()
+        rows = execute_statement(db, SELECT_DUE_RECIPIENTS, now=get_now()).all()
         reminders = [build_reminder(row) for row in rows]
         # This only saves writes. The primary key drops the duplicates of a concurrent worker.
         stored_ids = find_stored_ids(db, reminders=reminders)
@@ -104,5 +117,5 @@ def store_due_reminders() -> None:
 def list_user_reminders(db: Session, *, user_id: UUID) -> list[Reminder]:
     if NotificationKind.REMINDER in get_notification_settings(db, user_id=user_id).muted_kinds:
         return []
-    statement = select_recipients().where(Participant.user_id == user_id)
-    return [build_reminder(row) for row in db.execute(statement.limit(MAX_LOCAL_REMINDER_COUNT))]
+    rows = execute_statement(db, SELECT_OWN_REMINDERS, viewer_id=user_id, now=get_now())
+    return [build_reminder(row) for row in rows]

@@ -3,16 +3,20 @@
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import (
+    bindparam,
+    select,
+)
 from sqlalchemy.orm import Session
 
 from thirdhalf.core.clock import get_now
+from thirdhalf.core.statements import execute_statement
 from thirdhalf.places.time_zones import convert_to_utc, convert_to_wall_time
 from thirdhalf.sessions.access import list_participants
 from thirdhalf.sessions.creation import create_session
 from thirdhalf.sessions.events import publish_vote_change
-from thirdhalf.sessions.guest_mail import find_subscription
-from thirdhalf.sessions.guest_tokens import select_own_guests
+from thirdhalf.sessions.guest_mail import list_confirmed_subscriptions
+from thirdhalf.sessions.guest_tokens import SELECT_OWN_GUESTS, hash_token
 from thirdhalf.sessions.invitations import announce_invitation
 from thirdhalf.sessions.models import (
     GuestBrowser,
@@ -21,7 +25,7 @@ from thirdhalf.sessions.models import (
     RemovedMember,
     SportSession,
 )
-from thirdhalf.sessions.participants import add_participant
+from thirdhalf.sessions.participants import add_participants
 from thirdhalf.sessions.request_schemas import (
     MAX_FUTURE_SLOT_COUNT,
     SessionCreateRequest,
@@ -30,6 +34,14 @@ from thirdhalf.sessions.request_schemas import (
 from thirdhalf.sessions.slots import list_slots
 from thirdhalf.users.blocks import select_hidden_user_ids
 from thirdhalf.users.models import User
+
+NEXT_SESSION_ID = select(SportSession.next_session_id).filter_by(id=bindparam("session_id"))
+SELECT_NEXT_SHARE_CODE = (
+    SELECT_OWN_GUESTS.join(SportSession, SportSession.id == Participant.session_id)
+    .where(SportSession.id == NEXT_SESSION_ID.correlate(None).scalar_subquery())
+    .with_only_columns(SportSession.share_code)
+    .limit(1)
+)
 
 
 def advance_by_weeks(local_start: datetime, time_zone: str) -> datetime:
@@ -74,23 +86,27 @@ def list_returning_participants(db: Session, *, session: SportSession) -> list[P
     ]
 
 
-def copy_participant(db: Session, *, source: Participant, session: SportSession) -> Participant:
-    """Add `source` to `session`. A guest keeps their browsers and confirmed address."""
-    participant = Participant(
-        session_id=session.id,
-        user_id=source.user_id,
-        guest_name=source.guest_name,
-        guest_name_key=source.guest_name_key,
-    )
-    add_participant(db, session=session, participant=participant)
-    if source.user_id is None:
-        for browser in db.scalars(select(GuestBrowser).filter_by(participant_id=source.id)):
-            db.add(GuestBrowser(participant_id=participant.id, token_hash=browser.token_hash))
-        subscription = find_subscription(db, guest_id=source.id)
-        if subscription is not None and subscription.is_confirmed:
-            email = subscription.email
-            db.add(GuestSubscription(participant_id=participant.id, email=email, is_confirmed=True))
-    return participant
+def copy_participants(
+    db: Session, *, sources: list[Participant], session: SportSession
+) -> list[Participant]:
+    """Add `sources` to `session`. A guest keeps their browsers and confirmed address."""
+    copies = {
+        source.id: Participant(
+            session_id=session.id,
+            user_id=source.user_id,
+            guest_name=source.guest_name,
+            guest_name_key=source.guest_name_key,
+        )
+        for source in sources
+    }
+    add_participants(db, session=session, participants=list(copies.values()))
+    for browser in db.scalars(select(GuestBrowser).where(GuestBrowser.participant_id.in_(copies))):
+        guest = copies[browser.participant_id]
+        db.add(GuestBrowser(participant_id=guest.id, token_hash=browser.token_hash))
+    for subscription in list_confirmed_subscriptions(db, guest_ids=list(copies)):
+        guest, email = copies[subscription.participant_id], subscription.email
+        db.add(GuestSubscription(participant_id=guest.id, email=email, is_confirmed=True))
+    return list(copies.values())
 
 
 def repeat_session(db: Session, *, session: SportSession, new_session_id: UUID) -> None:
@@ -111,21 +127,15 @@ def repeat_session(db: Session, *, session: SportSession, new_session_id: UUID) 
     session.next_session_id = new_session.id
     for user_id in db.scalars(select(RemovedMember.user_id).filter_by(session_id=session.id)):
         db.add(RemovedMember(session_id=new_session.id, user_id=user_id))
-    invitees = [
-        copy_participant(db, source=participant, session=new_session)
-        for participant in list_returning_participants(db, session=session)
-    ]
+    invitees = copy_participants(
+        db, sources=list_returning_participants(db, session=session), session=new_session
+    )
     publish_vote_change(db, session=session)
     announce_invitation(db, session=new_session, invitees=invitees)
 
 
 def find_next_share_code(db: Session, *, session_id: UUID, guest_token: str) -> str | None:
     """Return the code of the session's repeat, if a guest of `guest_token` carried over to it."""
-    next_session_id = select(SportSession.next_session_id).filter_by(id=session_id).correlate(None)
-    return db.scalar(
-        select_own_guests(guest_token)
-        .join(SportSession, SportSession.id == Participant.session_id)
-        .where(SportSession.id == next_session_id.scalar_subquery())
-        .with_only_columns(SportSession.share_code)
-        .limit(1)
-    )
+    return execute_statement(
+        db, SELECT_NEXT_SHARE_CODE, session_id=session_id, token_hash=hash_token(guest_token)
+    ).scalar()

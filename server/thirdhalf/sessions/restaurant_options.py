@@ -20,10 +20,15 @@ from thirdhalf.sessions.models import (
 MAX_OPTION_COUNT = 20
 
 
+class OptionNotFoundError(NotFoundError):
+    def __init__(self, *, session_id: UUID, option_id: UUID) -> None:
+        super().__init__("option_not_found", f"session {session_id} has no option {option_id}")
+
+
 def get_option(db: Session, *, session_id: UUID, option_id: UUID) -> RestaurantOption:
     option = db.get(RestaurantOption, option_id)
     if option is None or option.session_id != session_id:
-        raise NotFoundError("option_not_found", f"session {session_id} has no option {option_id}")
+        raise OptionNotFoundError(session_id=session_id, option_id=option_id)
     return option
 
 

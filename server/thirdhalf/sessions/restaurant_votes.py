@@ -1,8 +1,17 @@
 from uuid import UUID
 
-from sqlalchemy import delete, func, select
+from sqlalchemy import (
+    Uuid,
+    bindparam,
+    delete,
+    func,
+    select,
+)
+from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
+from thirdhalf.core.clock import get_now
+from thirdhalf.core.statements import NOW, execute_statement
 from thirdhalf.sessions.access import require_status
 from thirdhalf.sessions.events import publish_vote_change
 from thirdhalf.sessions.models import (
@@ -12,7 +21,18 @@ from thirdhalf.sessions.models import (
     SessionStatus,
     SportSession,
 )
-from thirdhalf.sessions.restaurant_options import get_option
+from thirdhalf.sessions.restaurant_options import OptionNotFoundError
+
+SELECT_NEW_VOTE = select(bindparam("voter_id", type_=Uuid), RestaurantOption.id, NOW).where(
+    RestaurantOption.id == bindparam("chosen_id"),
+    RestaurantOption.session_id == bindparam("session_id"),
+)
+INSERT_VOTE = insert(RestaurantVote).from_select(
+    ["participant_id", "option_id", "created_at"], SELECT_NEW_VOTE
+)
+UPSERT_VOTE = INSERT_VOTE.on_conflict_do_update(
+    index_elements=[RestaurantVote.participant_id], set_=dict(INSERT_VOTE.excluded.items())
+).returning(RestaurantVote.option_id)
 
 
 def set_restaurant_vote(
@@ -20,10 +40,19 @@ def set_restaurant_vote(
 ) -> None:
     """Replace the participant's vote. A null `option_id` withdraws it."""
     require_status(session, SessionStatus.RESTAURANT_VOTING)
-    db.execute(delete(RestaurantVote).filter_by(participant_id=participant.id))
-    if option_id is not None:
-        option = get_option(db, session_id=session.id, option_id=option_id)
-        db.add(RestaurantVote(participant_id=participant.id, option_id=option.id))
+    if option_id is None:
+        db.execute(delete(RestaurantVote).filter_by(participant_id=participant.id))
+    else:
+        vote = execute_statement(
+            db,
+            UPSERT_VOTE,
+            session_id=session.id,
+            voter_id=participant.id,
+            chosen_id=option_id,
+            now=get_now(),
+        ).first()
+        if vote is None:
+            raise OptionNotFoundError(session_id=session.id, option_id=option_id)
     publish_vote_change(db, session=session)
 
 

@@ -1,11 +1,21 @@
 from uuid import UUID
 
-from sqlalchemy import delete, func, select, update
+from sqlalchemy import (
+    ARRAY,
+    Uuid,
+    any_,
+    bindparam,
+    delete,
+    func,
+    select,
+    update,
+)
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
 from thirdhalf.core.clock import get_now
 from thirdhalf.core.errors import InvalidInputError
+from thirdhalf.core.statements import NOW, execute_statement
 from thirdhalf.core.text import isolate_direction
 from thirdhalf.notifications.models import NotificationKind
 from thirdhalf.sessions.access import require_status
@@ -19,30 +29,57 @@ from thirdhalf.sessions.models import (
     SlotVote,
     SportSession,
 )
-from thirdhalf.sessions.slots import list_slots
 from thirdhalf.sessions.titles import format_schedule
 
-
-def add_slot_votes(db: Session, *, participant: Participant, slot_ids: set[UUID]) -> None:
-    """Add the votes that are missing. An existing vote keeps its row, and so its order."""
-    db.execute(
-        insert(SlotVote).on_conflict_do_nothing(),
-        [{"slot_id": slot_id, "participant_id": participant.id} for slot_id in slot_ids],
+SESSION_SLOTS = (
+    select(
+        Slot.id,
+        (Slot.start > NOW).label("is_future"),
+        (Slot.id == any_(bindparam("slot_ids", type_=ARRAY(Uuid)))).label("is_chosen"),
     )
+    .where(Slot.session_id == bindparam("session_id"))
+    .cte()
+)
+VOTER_ID = bindparam("voter_id", type_=Uuid[UUID]())
+DELETE_OTHER_VOTES = delete(SlotVote).where(
+    SlotVote.participant_id == VOTER_ID,
+    SlotVote.slot_id == SESSION_SLOTS.c.id,
+    SESSION_SLOTS.c.is_future & ~SESSION_SLOTS.c.is_chosen,
+)
+# An existing vote keeps its row, and so its order.
+INSERT_MISSING_VOTES = (
+    insert(SlotVote)
+    .from_select(
+        [SlotVote.slot_id, SlotVote.participant_id, SlotVote.created_at],
+        select(SESSION_SLOTS.c.id, VOTER_ID, NOW).filter_by(is_future=True, is_chosen=True),
+    )
+    .on_conflict_do_nothing()
+)
+REPLACE_VOTES = select(SESSION_SLOTS).add_cte(DELETE_OTHER_VOTES.cte(), INSERT_MISSING_VOTES.cte())
+
+VOTE_COUNT = select(func.count()).where(SlotVote.slot_id == Slot.id).scalar_subquery()
+MARK_FULL_SLOTS = (
+    update(Slot)
+    .where(Slot.session_id == bindparam("voting_session_id"), ~Slot.was_full)
+    .where(bindparam("max_players") <= VOTE_COUNT)
+    .values(was_full=True)
+    .returning(Slot.id)
+)
+
+
+def add_slot_vote(db: Session, *, participant: Participant, slot_id: UUID) -> None:
+    statement = insert(SlotVote).values(slot_id=slot_id, participant_id=participant.id)
+    db.execute(statement.on_conflict_do_nothing())
     participant.attendance = Attendance.UNANSWERED
 
 
 def announce_full_slots(db: Session, *, session: SportSession, actor_id: UUID | None) -> None:
     """Notify the organiser of each slot that has reached `max_players` for the first time."""
-    vote_count = select(func.count()).where(SlotVote.slot_id == Slot.id).scalar_subquery()
-    full_slots = db.scalars(
-        update(Slot)
-        .where(Slot.session_id == session.id, ~Slot.was_full, vote_count >= session.max_players)
-        .values(was_full=True)
-        .returning(Slot)
-        .execution_options(synchronize_session=False)
-    )
-    for slot in full_slots.all():
+    full_slot_ids = execute_statement(
+        db, MARK_FULL_SLOTS, voting_session_id=session.id, max_players=session.max_players
+    ).scalars()
+    for slot_id in full_slot_ids.all():
+        slot = db.get_one(Slot, slot_id)
         notify_organiser(
             db,
             session=session,
@@ -58,20 +95,20 @@ def set_slot_votes(
 ) -> None:
     """Replace the participant's votes on future slots."""
     require_status(session, SessionStatus.VOTING)
-    slots = list_slots(db, session_id=session.id)
+    slots = execute_statement(
+        db,
+        REPLACE_VOTES,
+        session_id=session.id,
+        voter_id=participant.id,
+        slot_ids=slot_ids,
+        now=get_now(),
+    ).all()
     if unknown_ids := set(slot_ids) - {slot.id for slot in slots}:
         message = f"session {session.id} has no slot {min(unknown_ids)}"
         raise InvalidInputError("slot_not_found", message, field="slotIds")
 
-    future_ids = {slot.id for slot in slots if slot.start > get_now()}
-    db.execute(
-        delete(SlotVote).where(
-            SlotVote.participant_id == participant.id,
-            SlotVote.slot_id.in_(future_ids.difference(slot_ids)),
-        )
-    )
-    if chosen_ids := future_ids.intersection(slot_ids):
-        add_slot_votes(db, participant=participant, slot_ids=chosen_ids)
+    if any(slot.is_future and slot.is_chosen for slot in slots):
+        participant.attendance = Attendance.UNANSWERED
         if session.max_players is not None:
             announce_full_slots(db, session=session, actor_id=participant.user_id)
     participant.answered_at = get_now()

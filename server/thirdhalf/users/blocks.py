@@ -2,13 +2,23 @@
 
 from uuid import UUID
 
-from sqlalchemy import CompoundSelect, select, union_all
+from sqlalchemy import (
+    ColumnElement,
+    CompoundSelect,
+    Uuid,
+    bindparam,
+    select,
+    union_all,
+)
 from sqlalchemy.orm import Session
 
+from thirdhalf.core.statements import execute_statement
 from thirdhalf.users.models import Block
 
+VIEWER_ID = bindparam("viewer_id", type_=Uuid[UUID]())
 
-def select_hidden_user_ids(user_id: UUID) -> CompoundSelect[UUID]:
+
+def select_hidden_user_ids(user_id: UUID | ColumnElement[UUID]) -> CompoundSelect[UUID]:
     """Select the users whom `user_id` has blocked or is blocked by."""
     return union_all(
         select(Block.blocked_id).where(Block.blocker_id == user_id),
@@ -16,5 +26,8 @@ def select_hidden_user_ids(user_id: UUID) -> CompoundSelect[UUID]:
     )
 
 
+HIDDEN_USER_IDS = select_hidden_user_ids(VIEWER_ID)
+
+
 def is_blocked(db: Session, *, user_id: UUID, other_id: UUID) -> bool:
-    return other_id in db.scalars(select_hidden_user_ids(user_id)).all()
+    return other_id in execute_statement(db, HIDDEN_USER_IDS, viewer_id=user_id).scalars().all()

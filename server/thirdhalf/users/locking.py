@@ -2,11 +2,21 @@
 
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import (
+    bindparam,
+    select,
+)
 from sqlalchemy.orm import Session
 
 from thirdhalf.core.errors import UnauthorizedError
+from thirdhalf.core.statements import execute_statement
 from thirdhalf.users.models import User
+
+LOCK_USER_KEY = (
+    select(User.id)
+    .filter_by(id=bindparam("user_id"), deleted_at=None)
+    .with_for_update(read=True, key_share=True)
+)
 
 
 class AccountDeletedError(UnauthorizedError):
@@ -24,6 +34,5 @@ def get_user_for_update(db: Session, *, user_id: UUID) -> User:
 
 def lock_against_deletion(db: Session, *, user_id: UUID) -> None:
     """Make a deletion of the account wait for this transaction, or fail if it came first."""
-    statement = select(User.id).filter_by(id=user_id, deleted_at=None)
-    if db.scalar(statement.with_for_update(read=True, key_share=True)) is None:
+    if execute_statement(db, LOCK_USER_KEY, user_id=user_id).first() is None:
         raise AccountDeletedError(user_id)

@@ -1,8 +1,8 @@
 from uuid import UUID
 
-from thirdhalf.core.pagination import AnyRow
 from thirdhalf.core.runtime import get_settings
 from thirdhalf.core.schemas import Schema
+from thirdhalf.core.statements import AnyRow
 from thirdhalf.users.avatars import Avatar, build_avatar
 from thirdhalf.users.models import User
 
@@ -36,7 +36,7 @@ class Account(Schema):
     terms_accepted: bool
 
 
-def build_account(user: User) -> Account:
+def build_account(user: User | AnyRow) -> Account:
     return Account(
         id=user.id,
         email=user.email,

@@ -4,7 +4,7 @@ from uuid import UUID
 from fastapi import APIRouter, Query
 
 from thirdhalf.auth.dependencies import CurrentUser
-from thirdhalf.core.database import open_transaction
+from thirdhalf.core.database import open_reader, open_transaction
 from thirdhalf.sessions import creation, lifecycle, listing, recent_spots
 from thirdhalf.sessions.access import SessionNotFoundError, get_organised_session
 from thirdhalf.sessions.detail import get_session_detail
@@ -31,13 +31,13 @@ def create_session(body: SessionCreateRequest, user: CurrentUser) -> SessionDeta
 
 @router.get("")
 def list_sessions(query: Annotated[SessionListQuery, Query()], user: CurrentUser) -> SessionPage:
-    with open_transaction() as db:
+    with open_reader() as db:
         return listing.list_member_sessions(db, user_id=user.id, query=query)
 
 
 @router.get("/recent-spots")
 def list_recent_spots(user: CurrentUser) -> RecentSpotList:
-    with open_transaction() as db:
+    with open_reader() as db:
         return RecentSpotList(items=recent_spots.list_recent_spots(db, organiser_id=user.id))
 
 
@@ -46,7 +46,7 @@ def preview_session(
     share_code: Annotated[ShareCodeInput, Query(alias="shareCode")], user: CurrentUser
 ) -> SessionDetail:
     """Return the session behind a share code, without joining it."""
-    with open_transaction() as db:
+    with open_reader() as db:
         session_id = resolve_share_code(db, text=share_code)
         return get_session_detail(db, session_id=session_id, user_id=user.id)
 
@@ -54,7 +54,7 @@ def preview_session(
 @router.get("/{session_id}")
 def get_session(session_id: UUID, user: CurrentUser) -> SessionDetail:
     """Return a session of the caller, or the preview of an open public one."""
-    with open_transaction() as db:
+    with open_reader() as db:
         session = get_session_detail(db, session_id=session_id, user_id=user.id)
     is_open_to_all = session.visibility == Visibility.PUBLIC and session.status in OPEN_STATUSES
     if session.viewer_participant_id is None and not is_open_to_all:

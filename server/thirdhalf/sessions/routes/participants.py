@@ -3,9 +3,10 @@ from uuid import UUID
 from fastapi import APIRouter
 
 from thirdhalf.auth.dependencies import CurrentUser
-from thirdhalf.core.database import open_transaction
+from thirdhalf.core.database import open_reader, open_transaction
 from thirdhalf.sessions import invitations, participants
 from thirdhalf.sessions.access import (
+    SessionNotFoundError,
     get_member,
     get_organised_session,
     get_session_for_update,
@@ -89,8 +90,9 @@ def transfer_session(session_id: UUID, body: TransferRequest, user: CurrentUser)
 @router.get("/{session_id}/unreachable-participants")
 def list_unreachable_participants(session_id: UUID, user: CurrentUser) -> UnreachableParticipants:
     """Tell the organiser to whom a change of plan cannot be emailed."""
-    with open_transaction() as db:
-        get_member(db, session_id=session_id, user_id=user.id)
-        session = db.get_one(SportSession, session_id)
+    with open_reader() as db:
+        session = db.get(SportSession, session_id)
+        if session is None:
+            raise SessionNotFoundError(session_id)
         require_organiser(db, session=session, user_id=user.id)
         return UnreachableParticipants(participant_ids=list_unreachable_ids(db, session=session))
