@@ -16,7 +16,9 @@ from thirdhalf.core.database import open_transaction
 
 def append_message(db, conversation, sender):
     request = MessageRequest(id=uuid4(), type="text", body="Late message")
-    sending.append_message(db, conversation=conversation, sender_id=sender.user_id, request=request)
+    sending.append_message(
+        db, conversation_id=conversation.id, sender_id=sender.user_id, request=request
+    )
 
 
 def test_token_is_refused_after_deletion(organiser):

@@ -3,6 +3,9 @@ from uuid import uuid4
 
 from tests.support.chat import get_messages_path, open_direct_conversation
 from tests.support.clients import build_session_body, get_error
+from thirdhalf.core.clock import get_now
+from thirdhalf.core.database import open_transaction
+from thirdhalf.users.models import User
 
 
 def test_pair_that_opens_concurrently_shares_one_conversation(organiser, stranger):
@@ -40,3 +43,12 @@ def test_session_cannot_take_the_id_of_a_direct_conversation(organiser, stranger
     response = organiser.post("/sessions", json=build_session_body(id=conversation["id"]))
 
     assert get_error(response) == (409, "session_id_taken")
+
+
+def test_suspended_user_cannot_be_messaged(organiser, stranger):
+    with open_transaction() as db:
+        db.get_one(User, stranger.user_id).suspended_at = get_now()
+
+    response = open_direct_conversation(organiser, stranger)
+
+    assert get_error(response) == (404, "recipient_unavailable")

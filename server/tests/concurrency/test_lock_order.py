@@ -2,10 +2,36 @@
 
 from functools import partial
 
-from tests.support.chat import list_bodies, list_messages, send_message
+from tests.support.chat import list_bodies, list_messages, send_message, set_read_position
+from tests.support.clients import create_user
 from tests.support.concurrency import list_status_codes, run_behind_row_lock, run_concurrently
 from thirdhalf.conversations.models import Conversation
+from thirdhalf.notifications.models import Notification
 from thirdhalf.users.models import User
+
+
+def get_newest_notification_id(user):
+    return user.get("/notifications").json()["items"][0]["id"]
+
+
+def test_message_deletion_and_new_message_both_succeed(app, organiser, session):
+    readers = [create_user(app, name) for name in ["Ana", "Ben", "Cam"]]
+    for reader in readers:
+        reader.join_session(session)
+    message = send_message(organiser, session, "Court 3").json()
+    # An update moves a row, so the notifications end up stored in descending order of user id.
+    readers.sort(key=lambda reader: reader.user_id, reverse=True)
+    for reader in readers:
+        set_read_position(reader, session, 1)
+
+    run_behind_row_lock(
+        Notification,
+        get_newest_notification_id(readers[1]),
+        lambda: organiser.delete(f"/messages/{message['id']}"),
+        lambda: send_message(organiser, session, "Court 4"),
+    )
+
+    assert list_bodies(organiser, session) == [None, "Court 4"]
 
 
 def test_message_and_removal_of_its_sender_both_succeed(organiser, member, session):

@@ -105,3 +105,12 @@ def test_organiser_learns_who_cannot_be_emailed(organiser, member, guest, sessio
     response = organiser.get(f"/sessions/{session['id']}/unreachable-participants")
 
     assert response.json()["participantIds"] == [organiser.get_participants(session)["Noor"]["id"]]
+
+
+def test_session_cannot_be_transferred_across_a_block(organiser, member, session):
+    member.put(f"/me/blocks/{organiser.user_id}")
+    body = {"participantId": organiser.get_participants(session)["Noor"]["id"]}
+
+    response = organiser.post(f"/sessions/{session['id']}/transfer", json=body)
+
+    assert get_error(response) == (409, "member_required")

@@ -6,6 +6,7 @@ from sqlalchemy.orm import Session
 from thirdhalf.chat.announcements import list_recipients, publish_message
 from thirdhalf.chat.history import get_message_detail, get_visible_message
 from thirdhalf.chat.models import Message
+from thirdhalf.conversations.access import get_conversation_for_update
 from thirdhalf.core.errors import ForbiddenError
 from thirdhalf.media.attachments import discard_media
 from thirdhalf.notifications.inbox import delete_source_notifications
@@ -24,6 +25,9 @@ def erase_user_messages(db: Session, *, user_id: UUID) -> None:
 
 def delete_message(db: Session, *, message_id: UUID) -> None:
     """Replace the message with a placeholder for all members. The caller checks the right to."""
+    # A new message locks the same notification rows, in another order.
+    conversation_id = db.scalars(select(Message.conversation_id).filter_by(id=message_id)).one()
+    get_conversation_for_update(db, conversation_id=conversation_id)
     erase_messages(db, Message.id == message_id)
     delete_source_notifications(db, source_id=message_id)
     message = get_message_detail(db, message_id=message_id)

@@ -20,7 +20,9 @@ IS_RECIPIENT = and_(
     User.deleted_at.is_(None),
     User.id.not_in(HIDDEN_USER_IDS),
 )
-SELECT_RECIPIENT = select(User.id).where(User.id == bindparam("recipient_id"), IS_RECIPIENT)
+SELECT_RECIPIENT = select(User.id).where(
+    User.id == bindparam("recipient_id"), User.suspended_at.is_(None), IS_RECIPIENT
+)
 
 
 def open_direct_conversation(db: Session, *, user_id: UUID, recipient_id: UUID) -> UUID:

@@ -11,8 +11,8 @@ from sqlalchemy import (
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
-from thirdhalf.core.database import run_after_commit
 from thirdhalf.core.statements import execute_statement
+from thirdhalf.core.task_queue import queue_task
 from thirdhalf.notifications.email_fallback import cancel_outdated_emails, get_email_due_time
 from thirdhalf.notifications.models import Notification, NotificationKind
 from thirdhalf.notifications.tasks import push_notifications
@@ -90,4 +90,4 @@ def create_notifications(
         body=body,
         email_due_at=get_email_due_time(kind),
     )
-    run_after_commit(db, push_notifications.delay)
+    queue_task(db, push_notifications)

@@ -16,6 +16,7 @@ from thirdhalf.sessions.participants import add_participants
 from thirdhalf.sessions.titles import format_session_title
 from thirdhalf.users.blocks import select_hidden_user_ids
 from thirdhalf.users.models import Contact, User
+from thirdhalf.users.visibility import IS_LISTED_USER
 
 
 def announce_invitation(db: Session, *, session: SportSession, invitees: list[Participant]) -> None:
@@ -64,6 +65,9 @@ def transfer_session(db: Session, *, session: SportSession, participant_id: UUID
     participant = get_participant(db, session_id=session.id, participant_id=participant_id)
     if participant.user_id is None:
         raise ConflictError("member_required", f"participant {participant_id} is a guest")
+    select_successor = select(User.id).where(User.id == participant.user_id, IS_LISTED_USER)
+    if not db.scalar(select_successor, {"viewer_id": session.organiser_id}):
+        raise ConflictError("member_required", f"participant {participant_id} is unavailable")
     session.organiser_id = participant.user_id
     notify_organiser(
         db,

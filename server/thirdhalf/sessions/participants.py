@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import bindparam, func, select
 from sqlalchemy.orm import Session
 
 from thirdhalf.conversations.session_conversations import (
@@ -30,9 +30,16 @@ from thirdhalf.sessions.models import (
 )
 from thirdhalf.sessions.share_codes import parse_share_code
 from thirdhalf.sessions.titles import format_session_title
-from thirdhalf.users.blocks import is_blocked
+from thirdhalf.users.models import User
+from thirdhalf.users.visibility import IS_LISTED_USER
 
 MAX_PARTICIPANT_COUNT = 200
+
+SELECT_VISIBLE_ORGANISER = (
+    select(User.id)
+    .join(SportSession, SportSession.organiser_id == User.id)
+    .where(SportSession.id == bindparam("session_id"), IS_LISTED_USER)
+)
 
 
 def add_participants(
@@ -68,9 +75,14 @@ def announce_arrival(db: Session, *, session: SportSession, participant: Partici
     )
 
 
+def require_visible_organiser(db: Session, *, session_id: UUID, user_id: UUID) -> None:
+    """Hide the session from a non-member if its organiser is suspended or they have a block."""
+    if not db.scalar(SELECT_VISIBLE_ORGANISER, {"session_id": session_id, "viewer_id": user_id}):
+        raise SessionNotFoundError(session_id)
+
+
 def require_admission(db: Session, *, session: SportSession, user_id: UUID) -> None:
-    if is_blocked(db, user_id=user_id, other_id=session.organiser_id):
-        raise SessionNotFoundError(session.id)
+    require_visible_organiser(db, session_id=session.id, user_id=user_id)
     if db.get(RemovedMember, {"session_id": session.id, "user_id": user_id}):
         raise ForbiddenError("member_removed", f"caller was removed from session {session.id}")
 

@@ -1,14 +1,17 @@
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Query
+from fastapi import APIRouter, Depends, Query
+from sqlalchemy.orm import Session
 
 from thirdhalf.auth.dependencies import CurrentUser
 from thirdhalf.core.database import open_reader, open_transaction
+from thirdhalf.core.guess_limit import limit_share_code_guesses
 from thirdhalf.sessions import creation, lifecycle, listing, recent_spots
 from thirdhalf.sessions.access import SessionNotFoundError, get_organised_session
 from thirdhalf.sessions.detail import get_session_detail
 from thirdhalf.sessions.models import OPEN_STATUSES, Visibility
+from thirdhalf.sessions.participants import require_visible_organiser
 from thirdhalf.sessions.request_schemas import (
     FinaliseRequest,
     LockRequest,
@@ -20,6 +23,13 @@ from thirdhalf.sessions.response_schemas import RecentSpotList, SessionDetail, S
 from thirdhalf.sessions.share_codes import resolve_share_code
 
 router = APIRouter(prefix="/sessions")
+
+
+def get_visible_session(db: Session, *, session_id: UUID, user_id: UUID) -> SessionDetail:
+    session = get_session_detail(db, session_id=session_id, user_id=user_id)
+    if session.viewer_participant_id is None:
+        require_visible_organiser(db, session_id=session_id, user_id=user_id)
+    return session
 
 
 @router.post("", status_code=201)
@@ -41,21 +51,21 @@ def list_recent_spots(user: CurrentUser) -> RecentSpotList:
         return RecentSpotList(items=recent_spots.list_recent_spots(db, organiser_id=user.id))
 
 
-@router.get("/preview")
+@router.get("/preview", dependencies=[Depends(limit_share_code_guesses)])
 def preview_session(
     share_code: Annotated[ShareCodeInput, Query(alias="shareCode")], user: CurrentUser
 ) -> SessionDetail:
     """Return the session behind a share code, without joining it."""
     with open_reader() as db:
         session_id = resolve_share_code(db, text=share_code)
-        return get_session_detail(db, session_id=session_id, user_id=user.id)
+        return get_visible_session(db, session_id=session_id, user_id=user.id)
 
 
 @router.get("/{session_id}")
 def get_session(session_id: UUID, user: CurrentUser) -> SessionDetail:
     """Return a session of the caller, or the preview of an open public one."""
     with open_reader() as db:
-        session = get_session_detail(db, session_id=session_id, user_id=user.id)
+        session = get_visible_session(db, session_id=session_id, user_id=user.id)
     is_open_to_all = session.visibility == Visibility.PUBLIC and session.status in OPEN_STATUSES
     if session.viewer_participant_id is None and not is_open_to_all:
         raise SessionNotFoundError(session_id)

@@ -1,9 +1,10 @@
 from uuid import UUID
 
-from fastapi import APIRouter
+from fastapi import APIRouter, Depends
 
 from thirdhalf.auth.dependencies import CurrentUser
 from thirdhalf.core.database import open_reader, open_transaction
+from thirdhalf.core.guess_limit import limit_share_code_guesses
 from thirdhalf.sessions import invitations, participants
 from thirdhalf.sessions.access import (
     SessionNotFoundError,
@@ -28,7 +29,7 @@ from thirdhalf.sessions.share_codes import resolve_share_code
 router = APIRouter(prefix="/sessions")
 
 
-@router.post("/join")
+@router.post("/join", dependencies=[Depends(limit_share_code_guesses)])
 def join_session(body: JoinRequest, user: CurrentUser) -> SessionDetail:
     with open_transaction() as db:
         session_id = resolve_share_code(db, text=body.share_code)
