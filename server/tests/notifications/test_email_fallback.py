@@ -4,6 +4,7 @@ from uuid import UUID
 import pytest
 
 from tests.support.accounts import update_user
+from tests.support.clients import create_user
 from thirdhalf.core.clock import get_now
 from thirdhalf.core.database import open_transaction
 from thirdhalf.notifications.creation import create_notifications
