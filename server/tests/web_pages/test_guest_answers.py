@@ -49,3 +49,27 @@ def test_another_browser_cannot_delete_a_response(app, organiser, locked_session
     response = Guest(app).submit_form(locked_session, "deletion", participantId=sam_id)
 
     assert response.status_code == 404
+
+
+def test_second_person_joins_in_the_same_browser_after_the_lock(organiser, guest, locked_session):
+    guest.submit_form(
+        locked_session, "attendance", displayName="Kim", attending="true", nameChange="add_guest"
+    )
+
+    attendance = organiser.get_attendance(locked_session)
+    assert (attendance["Sam"], attendance["Kim"]) == ("confirmed", "confirmed")
+
+
+def test_second_person_is_told_that_the_name_is_taken(guest, locked_session):
+    page = guest.submit_form(
+        locked_session, "attendance", displayName="Léa", attending="true", nameChange="add_guest"
+    )
+
+    assert "Someone here already has that name" in page.text
+
+
+def test_guest_who_answered_is_not_told_to_join_by_code(guest, locked_session):
+    page = guest.get_page(locked_session)
+
+    assert "to keep your answer" in page.text
+    assert "Join this one with code" not in page.text

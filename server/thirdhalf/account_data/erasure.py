@@ -12,7 +12,7 @@ from thirdhalf.chat.deletion import erase_user_messages
 from thirdhalf.chat.history import DELETED_USER_NAME
 from thirdhalf.cleanup.tasks import delete_discarded_media
 from thirdhalf.conversations.models import Conversation, ConversationMember
-from thirdhalf.core.database import run_after_commit
+from thirdhalf.core.task_queue import queue_task
 from thirdhalf.media.models import Media, MediaState
 from thirdhalf.memories.models import Comment, Like, Memory
 from thirdhalf.moderation.models import Report
@@ -79,5 +79,5 @@ def erase_personal_data(db: Session, *, user: User) -> None:
     for column in REFERENCING_COLUMNS:
         db.execute(delete(column.table).where(column == user.id))
     db.execute(update(Media).filter_by(owner_id=user.id).values(state=MediaState.DISCARDED))
-    run_after_commit(db, delete_discarded_media.delay)
+    queue_task(db, delete_discarded_media)
     anonymise_user(db, user=user)

@@ -1,6 +1,6 @@
 from typing import Annotated, Literal
 
-from pydantic import AfterValidator, EmailStr, Field
+from pydantic import AfterValidator, EmailStr, Field, TypeAdapter
 
 from thirdhalf.core.schemas import Schema
 from thirdhalf.users.schemas import Account
@@ -17,6 +17,8 @@ NewPassword = Annotated[str, Field(min_length=8, max_length=MAX_PASSWORD_LENGTH)
 # People paste a code with spaces or a hyphen, and some keyboards type non-ASCII digits.
 Code = Annotated[str, Field(max_length=32), AfterValidator(extract_digits)]
 OpaqueToken = Annotated[str, Field(max_length=8192, pattern=r"^[!-~]+$")]
+
+EMAIL_ADAPTER: TypeAdapter[str] = TypeAdapter(Email)
 
 
 class RegisterRequest(Schema):

@@ -2,6 +2,7 @@
 
 from collections.abc import Callable
 from fractions import Fraction
+from math import ceil
 from pathlib import Path
 from typing import Any, BinaryIO
 
@@ -10,7 +11,7 @@ from av.container import OutputContainer
 
 from thirdhalf.media.audio import AudioTranscoder
 from thirdhalf.media.containers import measure_duration, open_input, open_output
-from thirdhalf.media.images import save_thumbnail
+from thirdhalf.media.image_conversion import MAX_THUMBNAIL_SIZE, save_thumbnail
 from thirdhalf.media.limits import UnsupportedMediaError, check_pixel_count
 from thirdhalf.media.models import Media, MediaType
 
@@ -80,6 +81,13 @@ def decode_first_frame(source: BinaryIO) -> VideoFrame:
     raise UnsupportedMediaError(MediaType.VIDEO)
 
 
+def save_poster(frame: VideoFrame, output_directory: Path) -> None:
+    # FFmpeg scales first, because each RGB copy of a 4K frame takes 33 MB.
+    scale = min(1, max(MAX_THUMBNAIL_SIZE) / max(frame.width, frame.height))
+    poster = frame.to_image(width=ceil(frame.width * scale), height=ceil(frame.height * scale))
+    save_thumbnail(poster.rotate(frame.rotation, expand=True), output_directory)
+
+
 def convert_video(source: BinaryIO, output_directory: Path) -> Media:
     first_frame = decode_first_frame(source)
     duration_sec = measure_duration(source, MediaType.VIDEO)
@@ -93,8 +101,8 @@ def convert_video(source: BinaryIO, output_directory: Path) -> Media:
         for packet in container.demux():
             if write_packet := writers.get(packet.stream_index):
                 write_packet(packet)
-        poster = first_frame.to_image().rotate(first_frame.rotation, expand=True)
-    save_thumbnail(poster, output_directory)
-    return Media(
-        type=MediaType.VIDEO, width=poster.width, height=poster.height, duration_sec=duration_sec
-    )
+        save_poster(first_frame, output_directory)
+    width, height = first_frame.width, first_frame.height
+    if first_frame.rotation % 180 == 90:
+        width, height = height, width
+    return Media(type=MediaType.VIDEO, width=width, height=height, duration_sec=duration_sec)

@@ -3,11 +3,11 @@
 from typing import Annotated
 
 from fastapi import APIRouter, Form, Response
-from pydantic import TypeAdapter, ValidationError
+from pydantic import ValidationError
 
 from thirdhalf.account_data.deletion import delete_account
 from thirdhalf.account_data.deletion_links import get_linked_user, send_deletion_links
-from thirdhalf.auth.schemas import Email
+from thirdhalf.auth.schemas import EMAIL_ADAPTER
 from thirdhalf.core.client_address import ClientAddress
 from thirdhalf.core.database import open_transaction
 from thirdhalf.core.errors import DomainError
@@ -15,7 +15,6 @@ from thirdhalf.core.rate_limits import enforce_mail_limits
 from thirdhalf.web_pages.rendering import render_page
 
 CONFIRMATION_TEXT = "DELETE"
-EMAIL_ADAPTER: TypeAdapter[str] = TypeAdapter(Email)
 
 FormText = Annotated[str, Form()]
 

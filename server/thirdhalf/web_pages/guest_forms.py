@@ -3,10 +3,10 @@
 from abc import abstractmethod
 from uuid import UUID
 
-from pydantic import Field, TypeAdapter, ValidationError
+from pydantic import Field, ValidationError
 from sqlalchemy.orm import Session
 
-from thirdhalf.auth.schemas import Email
+from thirdhalf.auth.schemas import EMAIL_ADAPTER
 from thirdhalf.core.errors import InvalidInputError, NotFoundError
 from thirdhalf.core.rate_limits import (
     ANSWERS_PER_SESSION_AND_ADDRESS,
@@ -24,8 +24,6 @@ from thirdhalf.sessions.participants import leave_session
 from thirdhalf.sessions.restaurant_votes import set_restaurant_vote
 from thirdhalf.sessions.share_codes import parse_share_code
 from thirdhalf.sessions.slot_votes import set_slot_votes
-
-EMAIL_ADAPTER: TypeAdapter[str] = TypeAdapter(Email)
 
 
 class GuestForm(Schema):

@@ -1,5 +1,6 @@
 {% from "macros.html" import render_avatars, render_court, render_icon, render_names, render_time %}
 {% set slot = view.locked_slot %}
+{% set can_answer = view.is_open and slot in view.future_slots %}
 {% set is_playing = view.guest in view.players %}
 {% set has_second_act = view.restaurant or session.is_restaurant_pending %}
 <div id="ticket-heading" data-region>
@@ -10,7 +11,7 @@
   </h1>
   <p class="secondary">Organised by <bdi>{{ session.organiser_name }}</bdi>.{{ " Voting on times has closed." if view.is_open else "" }}</p>
 </div>
-{% if view.is_open and slot in view.future_slots %}
+{% if can_answer %}
 {# A new guest types a name here, which a refresh must not replace. #}
 <div id="attendance" data-region="{{ '' if view.guest else 'submission' }}">{% include "attendance.html" %}</div>
 {% endif %}
@@ -65,4 +66,7 @@
 </div>
 {% if view.guest and session.status == "restaurant_voting" %}
 <div id="restaurants" data-region>{% include "restaurant_vote.html" %}</div>
+{% endif %}
+{% if view.guest and can_answer %}
+<div id="additional-guest" data-region="submission">{% include "additional_guest.html" %}</div>
 {% endif %}
