@@ -58,6 +58,13 @@ def app(settings, services):
     return create_app(settings, services)
 
 
+@pytest.fixture(scope="session")
+def server_url(app):
+    """The one server for sockets: the app's Redis listener stays on its first event loop."""
+    with serve_app(app) as url:
+        yield url
+
+
 @pytest.fixture(autouse=True)
 def reset_state(app, services):
     get_rate_limiter.cache_clear()

@@ -80,6 +80,20 @@ def test_emailed_codes_are_limited_by_address(organiser, path):
     assert get_error(organiser.post(path, json={"email": EMAIL})) == (429, "too_many_emails")
 
 
+def test_previews_of_unknown_share_codes_are_limited(stranger):
+    exhaust_limit(rate_limits.GUESSES_PER_ADDRESS, CLIENT_ADDRESS)
+
+    response = stranger.get("/sessions/preview?shareCode=AAAAAAAA")
+
+    assert get_error(response) == (429, "too_many_guesses")
+
+
+def test_joins_with_unknown_share_codes_are_limited(stranger):
+    exhaust_limit(rate_limits.GUESSES_PER_ADDRESS, CLIENT_ADDRESS)
+
+    assert get_error(stranger.join_session({"shareCode": "AAAAAAAA"})) == (429, "too_many_guesses")
+
+
 def test_uploads_are_limited_by_user(organiser):
     exhaust_limit(rate_limits.UPLOADS_PER_USER, organiser.user_id)
 

@@ -4,7 +4,6 @@ import pytest
 import socketio
 
 from tests.support.access_scenario import ROLES
-from tests.support.servers import serve_app
 from thirdhalf.sockets.rooms import RoomRequest
 
 # In the order of ROLES: anonymous, guest, stranger, removed, blocked, member, organiser.
@@ -12,18 +11,12 @@ MEMBERS = ("refused", "refused", "denied", "denied", "denied", "joined", "joined
 ROOM_RULES = {"session": MEMBERS, "conversation": MEMBERS}
 
 
-@pytest.fixture(scope="module")
-def origin(app):
-    with serve_app(app) as url:
-        yield url
-
-
-def get_join_result(origin, client, room):
+def get_join_result(server_url, client, room):
     """A guest presents the token of the cookie."""
     token = getattr(client, "token", None) or client.cookies.get("guestToken")
     with socketio.SimpleClient(reconnection=False) as socket:
         try:
-            socket.connect(origin, auth={"token": token}, transports=["websocket"])
+            socket.connect(server_url, auth={"token": token}, transports=["websocket"])
         except socketio.exceptions.ConnectionError:
             return "refused"
         return "denied" if "error" in socket.call("room:join", room) else "joined"
@@ -35,9 +28,9 @@ def test_matrix_has_every_room_type():
 
 @pytest.mark.parametrize("session_kind", ["private", "public"])
 @pytest.mark.parametrize("room_type", ROOM_RULES)
-def test_each_role_gets_its_join_result(scenario, origin, room_type, session_kind):
+def test_each_role_gets_its_join_result(scenario, server_url, room_type, session_kind):
     room = {"type": room_type, "id": scenario.session_values[session_kind][f"{room_type}_id"]}
 
-    results = {role: get_join_result(origin, scenario.clients[role], room) for role in ROLES}
+    results = {role: get_join_result(server_url, scenario.clients[role], room) for role in ROLES}
 
     assert results == dict(zip(ROLES, ROOM_RULES[room_type], strict=True))

@@ -1,14 +1,6 @@
 import pytest
 import socketio
 
-from tests.support.servers import serve_app
-
-
-@pytest.fixture(scope="session")
-def server_url(app):
-    with serve_app(app) as url:
-        yield url
-
 
 @pytest.fixture
 def connect_socket(server_url):

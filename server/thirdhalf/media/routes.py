@@ -10,7 +10,7 @@ from fastapi.responses import StreamingResponse
 
 from thirdhalf.auth.dependencies import SignedInUser
 from thirdhalf.core.clock import get_now
-from thirdhalf.core.database import open_transaction
+from thirdhalf.core.database import open_reader
 from thirdhalf.core.errors import ForbiddenError
 from thirdhalf.core.rate_limits import UPLOADS_PER_USER, enforce_rate_limit
 from thirdhalf.core.url_signing import MediaVariant, compute_media_signature
@@ -55,7 +55,7 @@ def download_media(
         raise downloads.MediaNotFoundError(media_id)
     if expires <= get_now().timestamp():
         raise ForbiddenError("media_url_expired", "expires is in the past")
-    with open_transaction() as db:
+    with open_reader() as db:
         content_type = downloads.get_content_type(db, media_id=media_id, variant=variant)
     return downloads.stream_file(
         media_id=media_id, variant=variant, content_type=content_type, range_header=range_header

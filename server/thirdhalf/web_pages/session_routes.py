@@ -6,7 +6,7 @@ from fastapi.responses import RedirectResponse
 
 from thirdhalf.core.client_address import ClientAddress
 from thirdhalf.core.clock import get_now
-from thirdhalf.core.database import open_transaction
+from thirdhalf.core.database import open_reader, open_transaction
 from thirdhalf.core.errors import DomainError
 from thirdhalf.core.guess_limit import limit_share_code_guesses
 from thirdhalf.sessions.access import get_session_for_update
@@ -35,7 +35,7 @@ def render_session_page(
     rejected_form: GuestForm | None = None,
     error: DomainError | None = None,
 ) -> Response:
-    with open_transaction() as db:
+    with open_reader() as db:
         view = load_session_view(
             db, share_code=share_code, guest_token=guest_token, participant_id=participant_id
         )
@@ -141,7 +141,7 @@ def submit_deletion(
 
 @router.get("/event.ics")
 def get_calendar_file(share_code: str, guest_token: GuestToken) -> Response:
-    with open_transaction() as db:
+    with open_reader() as db:
         view = load_session_view(
             db, share_code=share_code, guest_token=guest_token, participant_id=None
         )
