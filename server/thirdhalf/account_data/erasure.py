@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import delete, select, update
+from sqlalchemy import delete, or_, select, update
 from sqlalchemy.orm import Session
 
 from thirdhalf.account_data.mentions import erase_mentions
@@ -17,6 +17,7 @@ from thirdhalf.media.models import Media, MediaState
 from thirdhalf.memories.models import Comment, Like, Memory
 from thirdhalf.moderation.models import Report
 from thirdhalf.notifications.inbox import delete_user_notifications
+from thirdhalf.notifications.models import Notification
 from thirdhalf.sessions.models import GuestSubscription, RemovedMember
 from thirdhalf.users.models import DEFAULT_WEEKLY_GOAL, Block, Contact, User
 
@@ -46,6 +47,18 @@ def lock_member_conversations(db: Session, *, user_id: UUID) -> None:
     )
 
 
+def lock_affected_notifications(db: Session, *, user_id: UUID, session_ids: list[UUID]) -> None:
+    """Lock the rows of all later steps in order of id, as `mark_notifications_read` does."""
+    is_affected = or_(
+        Notification.user_id == user_id,
+        Notification.actor_id == user_id,
+        Notification.session_id.in_(session_ids),
+    )
+    db.execute(
+        select(Notification.id).where(is_affected).order_by(Notification.id).with_for_update()
+    )
+
+
 def anonymise_user(db: Session, *, user: User) -> None:
     # An unverified address can be someone else's.
     if user.email_verified_at is not None:
@@ -60,12 +73,14 @@ def anonymise_user(db: Session, *, user: User) -> None:
 
 
 def erase_personal_data(db: Session, *, user: User) -> None:
-    # Sessions before conversations: the lock order of every other transaction.
+    # Sessions, conversations, notifications: the lock order of every other transaction.
     sessions = lock_member_sessions(db, user_id=user.id)
+    session_ids = [session.id for session in sessions]
     lock_member_conversations(db, user_id=user.id)
+    lock_affected_notifications(db, user_id=user.id, session_ids=session_ids)
 
     delete_credentials(db, user_id=user.id)
-    erase_mentions(db, user=user, session_ids=[session.id for session in sessions])
+    erase_mentions(db, user=user, session_ids=session_ids)
     erase_user_messages(db, user_id=user.id)
     for session in sessions:
         erase_membership(db, session=session, user_id=user.id)
