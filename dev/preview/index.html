@@ -23,6 +23,9 @@
       textarea {
         outline: none;
       }
+      textarea {
+        field-sizing: content;
+      }
       dialog {
         width: 280px;
         border: 0;

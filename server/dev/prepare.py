@@ -12,6 +12,7 @@ from dev.databases import prepare_database
 from dev.seed.chat import seed_chat
 from dev.seed.community import seed_community
 from dev.seed.group import SEED_NAMES, SEED_PASSWORD, get_seed_email, seed_group
+from dev.seed.memories import seed_memories
 from dev.services import create_dev_services
 from dev.settings import load_dev_settings
 from thirdhalf.core.clock import get_now
@@ -25,6 +26,7 @@ from thirdhalf.worker import create_worker
 
 def seed_database(db: Session) -> None:
     user_ids = seed_group(db)
+    seed_memories(db)
     seed_chat(db, user_ids)
     seed_community(db)
     # Seeded history must not alert or email anyone.
