@@ -74,6 +74,7 @@ export function createMemoryStorage(initialItems = {}) {
 /** The services of a device on which `userId` is signed in. */
 export function createFakeServices({ userId }) {
   return {
+    appearance: { setColorScheme: jest.fn() },
     audio: {
       startRecording: jest.fn(async () => {}),
       stopRecording: jest.fn(async () => VOICE_FILE),

@@ -24,6 +24,11 @@ const { hour12, timeZone } = new Intl.DateTimeFormat(undefined, {
 }).resolvedOptions();
 
 export const previewServices = {
+  appearance: {
+    setColorScheme(scheme) {
+      document.documentElement.style.colorScheme = scheme === 'system' ? 'light dark' : scheme;
+    },
+  },
   audio,
   calendar,
   clipboard: { copyText: text => navigator.clipboard.writeText(text) },

@@ -32,7 +32,11 @@ export function ActionBar({ caption, value, ...buttonProps }) {
 }
 
 const useStyles = createStylesHook(colors => ({
-  footer: { marginTop: -sizes.actionBarOverlap, paddingTop: 0 },
+  footer: {
+    marginTop: -sizes.actionBarOverlap,
+    paddingTop: 0,
+    backgroundColor: colors.transparent,
+  },
   bar: {
     flexDirection: 'row',
     alignItems: 'center',

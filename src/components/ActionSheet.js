@@ -10,11 +10,11 @@ import { useActionAfterClose } from './useActionAfterClose';
  * A menu of `actions`, each `{label, icon, isDestructive, onPress}`; falsy entries are skipped.
  * `onPress` runs once the menu is hidden, so it can open another sheet.
  */
-export function ActionSheet({ isVisible, title, actions, onClose }) {
+export function ActionSheet({ isVisible, leading, title, actions, onClose }) {
   const { closeThenRun, handleHidden } = useActionAfterClose(onClose);
   return (
     <BottomSheet isVisible={isVisible} onClose={onClose} onHidden={handleHidden}>
-      <SheetContent title={title}>
+      <SheetContent leading={leading} title={title}>
         <View>
           {actions.filter(Boolean).map(({ label, icon, isDestructive, onPress }) => (
             <ListRow

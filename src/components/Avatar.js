@@ -1,11 +1,24 @@
 import { StyleSheet, View } from 'react-native';
 
 import { avatarColors, radii } from '../theme/theme';
+import { useTheme } from '../theme/ThemeContext';
+import { Icon } from './Icon';
 import { RemoteImage } from './RemoteImage';
 import { Text } from './Text';
 
-/** @param {{avatar: import('../api/schema').Avatar, size?: number}} props */
+/**
+ * A deleted account has no `avatar` and gets a silhouette.
+ * @param {{avatar: import('../api/schema').Avatar | null, size?: number}} props
+ */
 export function Avatar({ avatar, size = 44 }) {
+  const { colors } = useTheme();
+  if (!avatar) {
+    return (
+      <View style={[styles.circle, { width: size, height: size, backgroundColor: colors.inset }]}>
+        <Icon name="account-off-outline" size={size / 2} color="textSecondary" />
+      </View>
+    );
+  }
   const backgroundColor = avatarColors[avatar.colorIndex];
   return (
     <View aria-hidden style={[styles.circle, { width: size, height: size, backgroundColor }]}>

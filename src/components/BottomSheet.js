@@ -1,4 +1,4 @@
-import { Easing, View } from 'react-native';
+import { Easing, Keyboard, View } from 'react-native';
 import {
   GestureDetector,
   GestureHandlerRootView,
@@ -71,12 +71,15 @@ function SheetPanel({ onClose, children }) {
       event.translationY > DISMISS_DISTANCE ? onClose() : dragOffset.set(withSpring(0)),
   });
 
+  // A tap that is meant to hide the keyboard must not discard the sheet's typed text.
+  const handleBackdropPress = () => (Keyboard.isVisible() ? Keyboard.dismiss() : onClose());
+
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.fill} onAccessibilityEscape={onClose}>
       <Touchable
         aria-label="Close"
         style={[styles.fill, { minHeight: insets.top + sizes.touchTarget }]}
-        onPress={onClose}
+        onPress={handleBackdropPress}
       />
       <Animated.View
         style={[

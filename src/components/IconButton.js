@@ -3,7 +3,12 @@ import { createStylesHook } from '../theme/ThemeContext';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 
-const ICON_COLORS = { outline: 'text', plain: 'textSecondary', onColor: 'onColor' };
+const ICON_COLORS = {
+  outline: 'text',
+  plain: 'textSecondary',
+  onColor: 'onColor',
+  primary: 'onPrimary',
+};
 
 export function IconButton({
   icon,
@@ -36,5 +41,6 @@ const useStyles = createStylesHook(colors => ({
   },
   outline: { borderWidth: 1, borderColor: colors.border, backgroundColor: colors.card },
   onColor: { backgroundColor: colors.onColorButton },
+  primary: { backgroundColor: colors.primary },
   disabled: { opacity: 0.45 },
 }));

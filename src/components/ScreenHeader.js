@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../theme/theme';
+import { HeaderTitle } from './HeaderTitle';
 import { IconButton } from './IconButton';
-import { Text } from './Text';
 
 /** The header of a stack screen. `children` follow the title. */
 export function ScreenHeader({ title, subtitle, children }) {
@@ -11,16 +11,7 @@ export function ScreenHeader({ title, subtitle, children }) {
   return (
     <View style={styles.header}>
       <IconButton icon="chevron-left" label="Back" onPress={() => navigation.goBack()} />
-      <View style={styles.text}>
-        <Text role="heading" variant="heading" numberOfLines={1}>
-          {title}
-        </Text>
-        {Boolean(subtitle) && (
-          <Text variant="small" color="textSecondary" numberOfLines={1}>
-            {subtitle}
-          </Text>
-        )}
-      </View>
+      <HeaderTitle title={title} subtitle={subtitle} />
       {children}
     </View>
   );
@@ -34,5 +25,4 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.gutter,
     paddingVertical: spacing.md,
   },
-  text: { flex: 1 },
 });

@@ -5,7 +5,7 @@ import { ErrorText } from './ErrorText';
 import { Text } from './Text';
 
 /** The layout inside a `BottomSheet`. A toast is hidden behind a modal, so `error` is inline. */
-export function SheetContent({ title, subtitle, error, footer, children }) {
+export function SheetContent({ leading, title, subtitle, error, footer, children }) {
   return (
     <>
       <ScrollView
@@ -14,9 +14,12 @@ export function SheetContent({ title, subtitle, error, footer, children }) {
         contentContainerStyle={styles.section}
       >
         <View style={styles.header}>
-          <Text role="heading" variant="title">
-            {title}
-          </Text>
+          <View style={styles.titleRow}>
+            {leading}
+            <Text role="heading" variant={leading ? 'heading' : 'title'} style={styles.title}>
+              {title}
+            </Text>
+          </View>
           {Boolean(subtitle) && <Text color="textSecondary">{subtitle}</Text>}
         </View>
         {children}
@@ -34,5 +37,7 @@ export function SheetContent({ title, subtitle, error, footer, children }) {
 const styles = StyleSheet.create({
   section: { gap: 10, paddingHorizontal: spacing.lg },
   header: { gap: spacing.xs, marginBottom: spacing.xs },
+  titleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  title: { flex: 1 },
   footer: { paddingTop: spacing.gutter },
 });

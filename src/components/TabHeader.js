@@ -1,22 +1,13 @@
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../theme/theme';
-import { Text } from './Text';
+import { HeaderTitle } from './HeaderTitle';
 
 /** The header of a tab screen. `children` follow the title. */
-export function TabHeader({ overline, title, children }) {
+export function TabHeader({ children, ...titleProps }) {
   return (
     <View style={styles.header}>
-      <View style={styles.text}>
-        {Boolean(overline) && (
-          <Text variant="small" color="textSecondary">
-            {overline}
-          </Text>
-        )}
-        <Text role="heading" variant="headline" numberOfLines={1}>
-          {title}
-        </Text>
-      </View>
+      <HeaderTitle variant="headline" {...titleProps} />
       {children}
     </View>
   );
@@ -30,5 +21,4 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.gutter,
     paddingVertical: spacing.md,
   },
-  text: { flex: 1 },
 });

@@ -5,24 +5,28 @@ import { useTheme } from '../theme/ThemeContext';
 import { showErrorToast } from './Toast';
 
 /** Returns a `refreshControl` element. It spins after a pull, not during a background refetch. */
-export function usePullToRefresh(query) {
+export function usePullToRefresh(queries, controlProps) {
   const { colors } = useTheme();
   const [isRefreshing, setIsRefreshing] = useState(false);
 
-  async function refreshQuery() {
+  async function refetchQueries() {
     setIsRefreshing(true);
-    const { error } = await query.refetch();
+    const results = await Promise.all(queries.map(query => query.refetch()));
     setIsRefreshing(false);
-    if (error) {
-      showErrorToast(error);
+    const failedResult = results.find(result => result.error);
+    if (failedResult) {
+      showErrorToast(failedResult.error);
     }
   }
 
   return (
     <RefreshControl
       refreshing={isRefreshing}
+      colors={[colors.onPrimary]}
+      progressBackgroundColor={colors.primary}
       tintColor={colors.textSecondary}
-      onRefresh={refreshQuery}
+      onRefresh={refetchQueries}
+      {...controlProps}
     />
   );
 }

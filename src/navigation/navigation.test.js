@@ -1,18 +1,19 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
-import { PanGestureHandler, State } from 'react-native-gesture-handler';
-import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { PanGestureHandler } from 'react-native-gesture-handler';
+import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
+import { dragHorizontally, swipeBack } from '../../dev/jest/gestures';
 import { renderApp } from '../../dev/jest/renderApp';
+import { advanceTime } from '../../dev/jest/renderChat';
 import { parseLink } from './linking';
 
-async function swipeTab(name, translationX) {
-  await act(async () => {
-    fireGestureHandler(getByGestureTestId(`tab-swipe-${name}`), [
-      { state: State.BEGAN },
-      { state: State.ACTIVE },
-      { state: State.END, translationX, velocityX: 0 },
-    ]);
-  });
+const swipeTab = (name, translationX) =>
+  dragHorizontally(getByGestureTestId(`tab-swipe-${name}`), translationX);
+
+async function openSportStep() {
+  await renderApp();
+  fireEvent.press(await screen.findByRole('button', { name: 'New session' }));
+  await advanceTime(1000);
 }
 
 describe('tab swipe', () => {
@@ -37,10 +38,25 @@ describe('tab swipe', () => {
 });
 
 describe('swipe back', () => {
-  it('is recognised across the whole width', async () => {
-    await renderApp();
+  it('returns to the previous screen', async () => {
+    await openSportStep();
 
-    fireEvent.press(await screen.findByRole('button', { name: 'New session' }));
+    await swipeBack(300);
+
+    expect(screen.queryByText('What are you playing?')).toBeNull();
+    expect(screen.getByText('Hi, Léa')).toBeOnTheScreen();
+  });
+
+  it('keeps the screen after a short drag', async () => {
+    await openSportStep();
+
+    await swipeBack(40);
+
+    expect(screen.getByText('What are you playing?')).toBeOnTheScreen();
+  });
+
+  it('is recognised across the whole width', async () => {
+    await openSportStep();
 
     const { props } = screen.UNSAFE_getAllByType(PanGestureHandler).at(-1);
     expect(props).toMatchObject({ enabled: true, hitSlop: { right: 0 } });

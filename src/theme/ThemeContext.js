@@ -1,16 +1,21 @@
-import { createContext, useContext } from 'react';
+import { createContext, useContext, useEffect } from 'react';
 import { StatusBar, StyleSheet, useColorScheme } from 'react-native';
 import { useSelector } from 'react-redux';
 
 import { selectAppearance } from '../features/settings/settingsSlice';
+import { useServices } from '../services/ServicesContext';
 import { darkTheme, lightTheme } from './theme';
 
 const ThemeContext = createContext(lightTheme);
 
 export function ThemeProvider({ children }) {
+  const services = useServices();
   const appearance = useSelector(selectAppearance);
   const systemScheme = useColorScheme();
   const isDark = (appearance === 'system' ? systemScheme : appearance) === 'dark';
+  useEffect(() => {
+    services.appearance.setColorScheme(appearance);
+  }, [services, appearance]);
 
   return (
     <ThemeContext value={isDark ? darkTheme : lightTheme}>

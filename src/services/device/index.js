@@ -1,3 +1,4 @@
+import { appearance } from './appearance';
 import { audio } from './audio';
 import { calendar } from './calendar';
 import { CameraView } from './CameraView';
@@ -22,6 +23,7 @@ import { VideoView } from './VideoView';
 import { viewCapture } from './viewCapture';
 
 export const deviceServices = {
+  appearance,
   audio,
   calendar,
   clipboard,

@@ -12,6 +12,8 @@ export function EmailField(fieldProps) {
       autoComplete="email"
       autoCorrect={false}
       inputMode="email"
+      // iOS offers saved passwords only beside a field of this type.
+      textContentType="username"
       {...fieldProps}
     />
   );

@@ -33,7 +33,9 @@ export function ChatHeader({ conversation }) {
             avatar
           ) : (
             <AvatarStack
-              avatars={otherMembers.slice(0, avatarCount).map(member => member.avatar)}
+              avatars={otherMembers.map(member => member.avatar)}
+              totalCount={memberCount - 1}
+              maxCount={avatarCount}
               ringColor={colors.background}
               size={28}
             />

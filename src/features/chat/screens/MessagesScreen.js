@@ -6,19 +6,19 @@ import { loadNextPage } from '../../../api/pagination';
 import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
 import { ErrorState } from '../../../components/ErrorState';
+import { ListSkeleton } from '../../../components/ListSkeleton';
 import { Screen } from '../../../components/Screen';
 import { TabHeader } from '../../../components/TabHeader';
+import { useLongPressMenu } from '../../../components/useLongPressMenu';
 import { usePullToRefresh } from '../../../components/usePullToRefresh';
 import { useConversationListQuery } from '../chatQueries';
-import { ConversationListSkeleton } from '../components/conversations/ConversationListSkeleton';
 import { ConversationMenu } from '../components/conversations/ConversationMenu';
 import { ConversationRow } from '../components/conversations/ConversationRow';
-import { useLongPressMenu } from '../useLongPressMenu';
 
 function ConversationList({ onLongPress }) {
   const navigation = useNavigation();
   const query = useConversationListQuery();
-  const refreshControl = usePullToRefresh(query);
+  const refreshControl = usePullToRefresh([query]);
   const listRef = useRef(null);
   useScrollToTop(listRef);
 
@@ -26,7 +26,7 @@ function ConversationList({ onLongPress }) {
     return query.isError ? (
       <ErrorState title="We couldn't load your messages" query={query} />
     ) : (
-      <ConversationListSkeleton />
+      <ListSkeleton leadingSize={52} />
     );
   }
   if (query.data.length === 0) {
@@ -65,8 +65,7 @@ function ConversationList({ onLongPress }) {
 export function MessagesScreen() {
   const menu = useLongPressMenu();
   return (
-    <Screen>
-      <TabHeader title="Messages" />
+    <Screen header={<TabHeader title="Messages" />}>
       <ConversationList onLongPress={menu.openMenu} />
       {menu.item && <ConversationMenu menu={menu} />}
     </Screen>

@@ -1,13 +1,11 @@
-import { useNavigation } from '@react-navigation/native';
-
 import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
 import { ErrorState } from '../../../components/ErrorState';
+import { NewSessionButton } from '../../session/components/NewSessionButton';
 import { PublicSessionSkeleton } from './PublicSessionSkeleton';
 
 /** The loading, error and empty states of the Discover list. */
 export function DiscoverPlaceholder({ query, isFiltered, onClearFilters }) {
-  const navigation = useNavigation();
   if (query.isError && !query.data) {
     return <ErrorState title="We couldn't load the sessions" query={query} />;
   }
@@ -27,12 +25,7 @@ export function DiscoverPlaceholder({ query, isFiltered, onClearFilters }) {
       title="No public sessions nearby."
       message="Propose one and make it public, so that players around you can join."
     >
-      <Button
-        isPill
-        icon="plus"
-        label="New session"
-        onPress={() => navigation.navigate('ChooseSport')}
-      />
+      <NewSessionButton isPill />
     </EmptyState>
   );
 }

@@ -76,7 +76,12 @@ export function PublicSessionCard({ session }) {
             {session.spotName}
           </Text>
           <View style={styles.players}>
-            <AvatarStack avatars={session.playerAvatars} ringColor={colors.card} size={22} />
+            <AvatarStack
+              avatars={session.playerAvatars}
+              totalCount={session.playerCount}
+              ringColor={colors.card}
+              size={22}
+            />
             <Text variant="small" color="textSecondary">
               {describeAvailability(session)}
             </Text>

@@ -5,7 +5,7 @@ import { FlatList, StyleSheet, View } from 'react-native';
 import { loadNextPage } from '../../../api/pagination';
 import { LoadMoreButton } from '../../../components/LoadMoreButton';
 import { Screen } from '../../../components/Screen';
-import { Text } from '../../../components/Text';
+import { TabHeader } from '../../../components/TabHeader';
 import { usePullToRefresh } from '../../../components/usePullToRefresh';
 import { useRefetchOnScreenFocus } from '../../../components/useRefetchOnScreenFocus';
 import { spacing } from '../../../theme/theme';
@@ -26,7 +26,7 @@ export function DiscoverScreen() {
   const sessionsQuery = useDiscoverQuery({ query, sport });
   const positionQuery = usePositionQuery();
   const isSortedByDate = !positionQuery.isPending && !positionQuery.data;
-  const refreshControl = usePullToRefresh(sessionsQuery);
+  const refreshControl = usePullToRefresh([sessionsQuery]);
   useRefetchOnScreenFocus(sessionsQuery);
 
   const listRef = useRef(null);
@@ -40,17 +40,11 @@ export function DiscoverScreen() {
     setSport('');
   }
 
+  const subtitle = isSortedByDate ? 'Public sessions, soonest first' : 'Public sessions near you';
+
   return (
-    <Screen>
-      <View style={styles.header}>
-        <View style={styles.title}>
-          <Text role="heading" variant="headline">
-            Discover
-          </Text>
-          <Text variant="small" color="textSecondary">
-            {isSortedByDate ? 'Public sessions, soonest first' : 'Public sessions near you'}
-          </Text>
-        </View>
+    <Screen header={<TabHeader title="Discover" subtitle={subtitle} />}>
+      <View style={styles.filters}>
         <DiscoverFilters
           searchText={searchText}
           sport={sport}
@@ -82,7 +76,6 @@ export function DiscoverScreen() {
 }
 
 const styles = StyleSheet.create({
-  header: { gap: spacing.sm, paddingHorizontal: spacing.gutter, paddingBottom: spacing.sm },
-  title: { marginTop: spacing.md, marginBottom: spacing.xs },
+  filters: { gap: spacing.sm, paddingHorizontal: spacing.gutter, paddingBottom: spacing.sm },
   list: { flexGrow: 1, gap: spacing.md, paddingHorizontal: spacing.gutter },
 });

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { HeaderTitle } from '../../../components/HeaderTitle';
 import { IconButton } from '../../../components/IconButton';
-import { Text } from '../../../components/Text';
 import { spacing } from '../../../theme/theme';
 import { FullScreenModal } from './FullScreenModal';
 import { SwipeDownArea } from './SwipeDownArea';
@@ -23,16 +23,7 @@ export function PhotoViewer({ photo, title, subtitle, onClose }) {
     <FullScreenModal isVisible={Boolean(photo)} label="Photo" onClose={onClose}>
       <View style={styles.header}>
         <IconButton variant="onColor" icon="close" label="Close photo" onPress={onClose} />
-        <View style={styles.text}>
-          <Text variant="label" color="onColor" numberOfLines={1}>
-            {title}
-          </Text>
-          {Boolean(subtitle) && (
-            <Text variant="small" color="inverseTextSecondary" numberOfLines={1}>
-              {subtitle}
-            </Text>
-          )}
-        </View>
+        <HeaderTitle isInverse title={title} subtitle={subtitle} />
       </View>
       {photo && <DismissiblePhoto photo={photo} onClose={onClose} />}
     </FullScreenModal>
@@ -41,5 +32,4 @@ export function PhotoViewer({ photo, title, subtitle, onClose }) {
 
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, padding: spacing.sm },
-  text: { flex: 1 },
 });

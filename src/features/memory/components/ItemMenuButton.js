@@ -1,10 +1,10 @@
-import { useState } from 'react';
 import { useSelector } from 'react-redux';
 
 import { ActionSheet } from '../../../components/ActionSheet';
 import { ConfirmSheet } from '../../../components/ConfirmSheet';
 import { IconButton } from '../../../components/IconButton';
 import { useActionAfterClose } from '../../../components/useActionAfterClose';
+import { useSheets } from '../../../components/useSheets';
 import { isolateDirection } from '../../../utils/text';
 import { selectUserId } from '../../auth/authSlice';
 import { ReportSheet } from '../../profile/components/ReportSheet';
@@ -17,12 +17,16 @@ const DELETION_MESSAGES = {
 /** Lets the author delete `item` and anyone else report it. `type` is memory or comment. */
 export function ItemMenuButton({ type, item, color, deleteMutation }) {
   const isOwn = useSelector(selectUserId) === item.author.id;
-  const [openSheet, setOpenSheet] = useState(null);
-  const closeSheet = () => setOpenSheet(null);
+  const { openSheet, closeSheet, getSheetProps } = useSheets();
   const { closeThenRun, handleHidden } = useActionAfterClose(closeSheet);
   const action = isOwn
-    ? { label: `Delete ${type}`, icon: 'trash-can-outline', onPress: () => setOpenSheet('delete') }
-    : { label: `Report ${type}`, icon: 'flag-outline', onPress: () => setOpenSheet('report') };
+    ? {
+        label: `Delete ${type}`,
+        icon: 'trash-can-outline',
+        isDestructive: true,
+        onPress: () => openSheet('delete'),
+      }
+    : { label: `Report ${type}`, icon: 'flag-outline', onPress: () => openSheet('report') };
 
   return (
     <>
@@ -32,29 +36,24 @@ export function ItemMenuButton({ type, item, color, deleteMutation }) {
         label={`Options for this ${type}`}
         color={color}
         disabled={deleteMutation.isPending}
-        onPress={() => setOpenSheet('menu')}
+        onPress={() => openSheet('menu')}
       />
       <ActionSheet
-        isVisible={openSheet === 'menu'}
+        {...getSheetProps('menu')}
         title={isOwn ? `Your ${type}` : `${isolateDirection(item.author.displayName)}'s ${type}`}
-        actions={[{ ...action, isDestructive: true }]}
-        onClose={closeSheet}
+        actions={[action]}
       />
       <ConfirmSheet
-        isVisible={openSheet === 'delete'}
+        {...getSheetProps('delete')}
         title={`Delete this ${type}?`}
         message={DELETION_MESSAGES[type]}
         confirmLabel="Yes, delete"
         isDestructive
         onConfirm={() => closeThenRun(() => deleteMutation.mutate(item.id))}
-        onClose={closeSheet}
+
         onHidden={handleHidden}
       />
-      <ReportSheet
-        target={{ type, id: item.id }}
-        isVisible={openSheet === 'report'}
-        onClose={closeSheet}
-      />
+      <ReportSheet target={{ type, id: item.id }} {...getSheetProps('report')} />
     </>
   );
 }

@@ -2,13 +2,10 @@ import { useState } from 'react';
 import { shallowEqual, useDispatch, useSelector } from 'react-redux';
 
 import { ErrorState } from '../../../components/ErrorState';
-import { Icon } from '../../../components/Icon';
+import { IconButton } from '../../../components/IconButton';
 import { Screen } from '../../../components/Screen';
 import { ScreenHeader } from '../../../components/ScreenHeader';
-import { Touchable } from '../../../components/Touchable';
 import { entryQueued, selectPartition } from '../../../services/queueSlice';
-import { radii, sizes } from '../../../theme/theme';
-import { createStylesHook } from '../../../theme/ThemeContext';
 import { joinDetails } from '../../../utils/text';
 import { formatDay } from '../../../utils/wallTime';
 import { MediaSourceSheet } from '../../media/components/MediaSourceSheet';
@@ -38,7 +35,6 @@ function MemoriesContent({ session, onAdd }) {
 }
 
 function Memories({ session }) {
-  const styles = useStyles();
   const dispatch = useDispatch();
   const [isChoosingSource, setIsChoosingSource] = useState(false);
   const openSourceSheet = () => setIsChoosingSource(true);
@@ -48,9 +44,7 @@ function Memories({ session }) {
   const subtitle = joinDetails(session.sport, slot && formatDay(slot.localStart));
   const header = (
     <ScreenHeader title="Memories" subtitle={subtitle}>
-      <Touchable aria-label="Add a memory" style={styles.addButton} onPress={openSourceSheet}>
-        <Icon name="plus" size={24} color="onPrimary" />
-      </Touchable>
+      <IconButton variant="primary" icon="plus" label="Add a memory" onPress={openSourceSheet} />
     </ScreenHeader>
   );
 
@@ -73,14 +67,3 @@ function Memories({ session }) {
 }
 
 export const MemoriesScreen = createSessionScreen(Memories);
-
-const useStyles = createStylesHook(colors => ({
-  addButton: {
-    alignItems: 'center',
-    justifyContent: 'center',
-    width: sizes.touchTarget,
-    aspectRatio: 1,
-    borderRadius: radii.full,
-    backgroundColor: colors.primary,
-  },
-}));

@@ -3,17 +3,17 @@ import { FlatList, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { loadNextPage } from '../../../api/pagination';
-import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
 import { ErrorState } from '../../../components/ErrorState';
 import { IconButton } from '../../../components/IconButton';
+import { ListSkeleton } from '../../../components/ListSkeleton';
 import { Screen } from '../../../components/Screen';
 import { ScreenHeader } from '../../../components/ScreenHeader';
 import { usePullToRefresh } from '../../../components/usePullToRefresh';
 import { spacing } from '../../../theme/theme';
+import { NewSessionButton } from '../../session/components/NewSessionButton';
 import { PermissionPrompt, VerifyEmailPrompt } from '../components/DeliveryPrompts';
 import { NotificationRow } from '../components/NotificationRow';
-import { RowsSkeleton } from '../components/RowsSkeleton';
 import {
   useInboxQuery,
   useMarkAllReadMutation,
@@ -26,7 +26,7 @@ function InboxContent() {
   const navigation = useNavigation();
   const query = useInboxQuery();
   const markReadMutation = useMarkReadMutation();
-  const refreshControl = usePullToRefresh(query);
+  const refreshControl = usePullToRefresh([query]);
   const paddingBottom = useSafeAreaInsets().bottom;
 
   function openNotification(notification) {
@@ -41,7 +41,7 @@ function InboxContent() {
     return <ErrorState title="We couldn't load your notifications" query={query} />;
   }
   if (!query.data) {
-    return <RowsSkeleton />;
+    return <ListSkeleton />;
   }
   return (
     <FlatList
@@ -56,12 +56,7 @@ function InboxContent() {
           title="Nothing new yet"
           message="New players, locked times and reminders will show up here."
         >
-          <Button
-            isPill
-            icon="plus"
-            label="New session"
-            onPress={() => navigation.navigate('ChooseSport')}
-          />
+          <NewSessionButton isPill />
         </EmptyState>
       }
       contentContainerStyle={[styles.content, { paddingBottom }]}

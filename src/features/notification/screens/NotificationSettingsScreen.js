@@ -3,6 +3,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ErrorState } from '../../../components/ErrorState';
 import { IconTile } from '../../../components/IconTile';
+import { ListSkeleton } from '../../../components/ListSkeleton';
 import { Screen } from '../../../components/Screen';
 import { ScreenHeader } from '../../../components/ScreenHeader';
 import { SectionHeader } from '../../../components/SectionHeader';
@@ -10,7 +11,6 @@ import { SwitchRow } from '../../../components/SwitchRow';
 import { spacing } from '../../../theme/theme';
 import { useAccountQuery } from '../../profile/profileQueries';
 import { PermissionPrompt, VerifyEmailPrompt } from '../components/DeliveryPrompts';
-import { RowsSkeleton } from '../components/RowsSkeleton';
 import { ALERT_CATEGORIES, getKindStyle } from '../notificationKinds';
 import { useNotificationSettingsQuery, useOptimisticSettings } from '../notificationQueries';
 
@@ -57,7 +57,7 @@ export function NotificationSettingsScreen() {
   const query = useNotificationSettingsQuery();
   return (
     <Screen header={<ScreenHeader title="Notification settings" />}>
-      {query.isPending && <RowsSkeleton />}
+      {query.isPending && <ListSkeleton />}
       {query.isLoadingError && <ErrorState title="We couldn't load your settings" query={query} />}
       {query.data && <SettingsList savedSettings={query.data} />}
     </Screen>

@@ -16,8 +16,7 @@ export function MergePrompt({ session, guestName, mergeToken, onDecline }) {
   const openSession = () => navigation.replace('Session', { sessionId: session.id });
 
   return (
-    <Screen>
-      <ScreenHeader title={session.sport} subtitle={session.spotName} />
+    <Screen header={<ScreenHeader title={session.sport} subtitle={session.spotName} />}>
       <EmptyState
         illustration={<SportTile sport={session.sport} width={112} />}
         title={`Are you ${isolateDirection(guestName)}?`}

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet } from 'react-native';
 
 import { loadNextPage } from '../../../api/pagination';
 import { ActionBar } from '../../../components/ActionBar';
@@ -8,12 +8,12 @@ import { CheckMark } from '../../../components/CheckMark';
 import { EmptyState } from '../../../components/EmptyState';
 import { ErrorState } from '../../../components/ErrorState';
 import { ListRow } from '../../../components/ListRow';
+import { ListSkeleton } from '../../../components/ListSkeleton';
 import { Screen } from '../../../components/Screen';
 import { ScreenHeader } from '../../../components/ScreenHeader';
 import { sizes, spacing } from '../../../theme/theme';
 import { formatCount } from '../../../utils/text';
 import { toggleItem } from '../../../utils/toggleItem';
-import { PeopleSkeleton } from '../../profile/components/PeopleSkeleton';
 import { useContactsQuery } from '../../profile/profileQueries';
 import { createSessionScreen } from '../../session/createSessionScreen';
 import { useInviteContactsMutation } from '../participantQueries';
@@ -44,9 +44,7 @@ function ContactPicker({ session, onInvited }) {
     return contactsQuery.isError ? (
       <ErrorState title="We couldn't load your contacts" query={contactsQuery} />
     ) : (
-      <View style={styles.list}>
-        <PeopleSkeleton />
-      </View>
+      <ListSkeleton hasAvatars />
     );
   }
   if (contactsQuery.data.length === 0) {
@@ -80,8 +78,7 @@ function ContactPicker({ session, onInvited }) {
 
 function InviteContacts({ session, navigation }) {
   return (
-    <Screen>
-      <ScreenHeader title="Invite contacts" subtitle={session.sport} />
+    <Screen header={<ScreenHeader title="Invite contacts" subtitle={session.sport} />}>
       <ContactPicker session={session} onInvited={() => navigation.goBack()} />
     </Screen>
   );

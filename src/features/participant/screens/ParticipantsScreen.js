@@ -29,11 +29,14 @@ function ParticipantList({ session }) {
   }
 
   return (
-    <Screen>
-      <ScreenHeader
-        title="Group"
-        subtitle={joinDetails(session.sport, countPeople(session.participants))}
-      />
+    <Screen
+      header={
+        <ScreenHeader
+          title="Group"
+          subtitle={joinDetails(session.sport, countPeople(session.participants))}
+        />
+      }
+    >
       <SectionList
         sections={buildParticipantSections(session)}
         renderSectionHeader={({ section }) => (

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ActionSheet } from '../../../components/ActionSheet';
@@ -8,28 +7,17 @@ import { LoadMoreButton } from '../../../components/LoadMoreButton';
 import { Notice } from '../../../components/Notice';
 import { Text } from '../../../components/Text';
 import { TextButton } from '../../../components/TextButton';
-import { useSheets } from '../../../components/useSheets';
-import { useServices } from '../../../services/ServicesContext';
+import { getLongPressProps, useLongPressMenu } from '../../../components/useLongPressMenu';
 import { describeSharedSessions } from '../profileText';
 import { useProfileLink } from '../useProfileLink';
 import { PersonRow } from './PersonRow';
 import { RemoveContactSheet } from './RemoveContactSheet';
 
-const ACCESSIBILITY_ACTIONS = [{ name: 'longpress', label: 'Options' }];
-
 export function ContactSection({ query }) {
   const navigation = useNavigation();
-  const { haptics } = useServices();
   const { shareLink } = useProfileLink();
-  const [selectedContact, setSelectedContact] = useState(null);
-  const { openSheet, getSheetProps } = useSheets();
+  const { item: selectedContact, openMenu, openSheet, getSheetProps } = useLongPressMenu();
   const openChat = contact => navigation.navigate('Chat', { userId: contact.id });
-
-  function openMenu(contact) {
-    haptics.playLongPress();
-    setSelectedContact(contact);
-    openSheet('menu');
-  }
 
   const menuActions = [
     { label: 'Message', icon: 'message-text-outline', onPress: () => openChat(selectedContact) },
@@ -61,9 +49,7 @@ export function ContactSection({ query }) {
           key={contact.id}
           user={contact}
           subtitle={describeSharedSessions(contact)}
-          accessibilityActions={ACCESSIBILITY_ACTIONS}
-          onAccessibilityAction={() => openMenu(contact)}
-          onLongPress={() => openMenu(contact)}
+          {...getLongPressProps(() => openMenu(contact))}
         >
           <IconButton
             variant="plain"

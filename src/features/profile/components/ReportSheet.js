@@ -4,8 +4,7 @@ import { View } from 'react-native';
 import { getErrorMessage } from '../../../api/errorMessages';
 import { BottomSheet } from '../../../components/BottomSheet';
 import { Button } from '../../../components/Button';
-import { CheckMark } from '../../../components/CheckMark';
-import { ListRow } from '../../../components/ListRow';
+import { RadioRow } from '../../../components/RadioRow';
 import { SheetContent } from '../../../components/SheetContent';
 import { TextField } from '../../../components/TextField';
 import { showToast } from '../../../components/Toast';
@@ -48,13 +47,10 @@ function ReportForm({ target: initialTarget, onSent }) {
     >
       <View role="radiogroup" aria-label="Reason">
         {Object.entries(REASON_LABELS).map(([value, label]) => (
-          <ListRow
+          <RadioRow
             key={value}
-            role="radio"
-            aria-label={label}
-            aria-checked={value === reason}
             title={label}
-            trailing={<CheckMark isChecked={value === reason} />}
+            isSelected={value === reason}
             onPress={() => setReason(value)}
           />
         ))}

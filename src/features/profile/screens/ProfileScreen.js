@@ -3,6 +3,7 @@ import { useRef } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { ErrorState } from '../../../components/ErrorState';
+import { ListSkeleton } from '../../../components/ListSkeleton';
 import { Screen } from '../../../components/Screen';
 import { SkeletonBlock } from '../../../components/Skeleton';
 import { usePullToRefresh } from '../../../components/usePullToRefresh';
@@ -10,7 +11,6 @@ import { useRefetchOnScreenFocus } from '../../../components/useRefetchOnScreenF
 import { radii, spacing } from '../../../theme/theme';
 import { ContactSection } from '../components/ContactSection';
 import { OwnProfileHeader } from '../components/OwnProfileHeader';
-import { PeopleSkeleton } from '../components/PeopleSkeleton';
 import { TeammateSection } from '../components/TeammateSection';
 import { WeeklyGoalCard } from '../components/WeeklyGoalCard';
 import {
@@ -20,17 +20,21 @@ import {
   useWeeklyProgressQuery,
 } from '../profileQueries';
 
-function ProfilePlaceholder({ queries, onRetry }) {
+function ProfilePlaceholder({ queries }) {
   const failedQuery = queries.find(query => query.isError && !query.data);
   if (failedQuery) {
     return (
-      <ErrorState title="We couldn't load your profile" query={failedQuery} onRetry={onRetry} />
+      <ErrorState
+        title="We couldn't load your profile"
+        query={failedQuery}
+        onRetry={() => queries.forEach(query => query.refetch())}
+      />
     );
   }
   return (
-    <PeopleSkeleton>
+    <ListSkeleton hasAvatars hasGutter={false}>
       <SkeletonBlock height={214} radius={radii.hero} />
-    </PeopleSkeleton>
+    </ListSkeleton>
   );
 }
 
@@ -44,18 +48,12 @@ export function ProfileScreen() {
   useRefetchOnScreenFocus(contactsQuery);
   useRefetchOnScreenFocus(teammatesQuery);
 
-  async function refetchAll() {
-    const results = await Promise.all(queries.map(query => query.refetch()));
-    return { error: results.find(result => result.error)?.error };
-  }
-
-  const refreshControl = usePullToRefresh({ refetch: refetchAll });
+  const refreshControl = usePullToRefresh(queries);
   const scrollRef = useRef(null);
   useScrollToTop(scrollRef);
 
   return (
-    <Screen>
-      <OwnProfileHeader account={account} progress={progressQuery.data} />
+    <Screen header={<OwnProfileHeader account={account} progress={progressQuery.data} />}>
       <ScrollView
         ref={scrollRef}
         contentContainerStyle={styles.content}
@@ -68,7 +66,7 @@ export function ProfileScreen() {
             <TeammateSection query={teammatesQuery} />
           </>
         ) : (
-          <ProfilePlaceholder queries={queries} onRetry={refetchAll} />
+          <ProfilePlaceholder queries={queries} />
         )}
       </ScrollView>
     </Screen>

@@ -8,7 +8,6 @@ import { Screen } from '../../../components/Screen';
 import { ScreenFooter } from '../../../components/ScreenFooter';
 import { Text } from '../../../components/Text';
 import { spacing } from '../../../theme/theme';
-import { useTheme } from '../../../theme/ThemeContext';
 import { useSignOutMutation } from '../../auth/authQueries';
 import { DisplayNameField } from '../components/DisplayNameField';
 import { PhotoField } from '../components/PhotoField';
@@ -20,7 +19,6 @@ import { useProfileForm } from '../useProfileForm';
 const KEYBOARD_CLEARANCE = 140;
 
 export function ProfileSetupScreen() {
-  const { colors } = useTheme();
   const form = useProfileForm({ extraChanges: { termsAccepted: true } });
   const { field: weeklyGoal } = useController({ control: form.control, name: 'weeklyGoal' });
   const signOutMutation = useSignOutMutation();
@@ -45,7 +43,7 @@ export function ProfileSetupScreen() {
           onPress={() => signOutMutation.mutate()}
         />
       </FormScrollView>
-      <ScreenFooter style={{ backgroundColor: colors.background }}>
+      <ScreenFooter>
         <ErrorText message={form.errorMessage} />
         <TermsNotice />
         <Button

@@ -13,6 +13,7 @@ import { Notice } from '../../../components/Notice';
 import { Screen } from '../../../components/Screen';
 import { ScreenHeader } from '../../../components/ScreenHeader';
 import { Skeleton, SkeletonBlock } from '../../../components/Skeleton';
+import { usePullToRefresh } from '../../../components/usePullToRefresh';
 import { radii, sizes, spacing } from '../../../theme/theme';
 import { selectUserId } from '../../auth/authSlice';
 import { PublicSessionCard } from '../../discover/components/PublicSessionCard';
@@ -67,13 +68,17 @@ export function UserProfileScreen({ route }) {
   const isViewer = useSelector(selectUserId) === userId;
   const profileQuery = useUserProfileQuery(userId);
   const sessionsQuery = useOrganisedSessionsQuery(userId);
+  const refreshControl = usePullToRefresh([profileQuery, sessionsQuery]);
   const profile = isNotFoundError(profileQuery.error) ? null : profileQuery.data;
 
+  const header = (
+    <ScreenHeader title="Profile">
+      {profile && !isViewer && <UserProfileMenu profile={profile} />}
+    </ScreenHeader>
+  );
+
   return (
-    <Screen>
-      <ScreenHeader title="Profile">
-        {profile && !isViewer && <UserProfileMenu profile={profile} />}
-      </ScreenHeader>
+    <Screen header={header}>
       {profile ? (
         <FlatList
           data={sessionsQuery.data}
@@ -84,6 +89,7 @@ export function UserProfileScreen({ route }) {
           }
           ListFooterComponent={<LoadMoreButton query={sessionsQuery} />}
           contentContainerStyle={[styles.content, { paddingBottom: insets.bottom }]}
+          refreshControl={refreshControl}
           onEndReached={() => loadNextPage(sessionsQuery)}
         />
       ) : (

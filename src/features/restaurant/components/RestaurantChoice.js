@@ -24,7 +24,8 @@ export function RestaurantChoice({ session, option, isSelected, onPress }) {
       {option.voteCount > 0 && (
         <View style={styles.votes}>
           <AvatarStack
-            avatars={avatars.slice(0, MAX_AVATAR_COUNT)}
+            avatars={avatars}
+            maxCount={MAX_AVATAR_COUNT}
             ringColor={isSelected ? colors.accentFill : colors.card}
             size={22}
           />

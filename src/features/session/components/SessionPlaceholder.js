@@ -45,8 +45,7 @@ function PlaceholderContent({ query, unavailableMessage }) {
 /** The screen that is shown while `query` has no session: loading, failed or unavailable. */
 export function SessionPlaceholder(props) {
   return (
-    <Screen>
-      <ScreenHeader title="Session" />
+    <Screen header={<ScreenHeader title="Session" />}>
       <PlaceholderContent {...props} />
     </Screen>
   );

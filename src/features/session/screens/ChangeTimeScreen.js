@@ -27,11 +27,14 @@ function TimeForm({ session, navigation }) {
   }
 
   return (
-    <Screen>
-      <ScreenHeader
-        title="Change time"
-        subtitle={`Now ${formatDayAndTime(originalSlot.localStart)}`}
-      />
+    <Screen
+      header={
+        <ScreenHeader
+          title="Change time"
+          subtitle={`Now ${formatDayAndTime(originalSlot.localStart)}`}
+        />
+      }
+    >
       <FormScrollView>
         <SectionHeader title="Pick the new time" hint={zoneLabel} />
         <SlotEditor

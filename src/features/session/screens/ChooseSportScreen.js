@@ -45,8 +45,7 @@ export function ChooseSportScreen({ navigation }) {
   }
 
   return (
-    <Screen>
-      <StepHeader title="New session" stepNumber={1} />
+    <Screen header={<StepHeader title="New session" stepNumber={1} />}>
       <FormScrollView contentStyle={styles.content}>
         <Text role="heading" variant="headline">
           What are you playing?

@@ -9,12 +9,13 @@ import { ScreenFooter } from '../../../components/ScreenFooter';
 import { ScreenHeader } from '../../../components/ScreenHeader';
 import { SectionHeader } from '../../../components/SectionHeader';
 import { TextField } from '../../../components/TextField';
+import { UnsavedChangesGuard } from '../../../components/UnsavedChangesGuard';
 import { SpotField } from '../../place/components/SpotField';
 import { MaxPlayersField } from '../components/create/MaxPlayersField';
 import { createSessionScreen } from '../createSessionScreen';
 import { useRecentSpotsQuery, useUpdateSettingsMutation } from '../organiserQueries';
 
-function SettingsForm({ session, navigation }) {
+function SettingsForm({ session }) {
   const savedSpot = { name: session.spotName, lat: session.spotLat, lon: session.spotLon };
   const [spot, setSpot] = useState(savedSpot);
   const [note, setNote] = useState(session.note);
@@ -22,16 +23,17 @@ function SettingsForm({ session, navigation }) {
   const { data: recentSpots = [savedSpot] } = useRecentSpotsQuery();
   const mutation = useUpdateSettingsMutation(session.id);
 
-  function saveSettings() {
-    mutation.mutate(
-      { spotName: spot.name, spotLat: spot.lat, spotLon: spot.lon, note, maxPlayers },
-      { onSuccess: () => navigation.goBack() },
-    );
-  }
+  const settings = {
+    spotName: spot?.name,
+    spotLat: spot?.lat,
+    spotLon: spot?.lon,
+    note,
+    maxPlayers,
+  };
+  const hasChanges = Object.entries(settings).some(([name, value]) => value !== session[name]);
 
   return (
-    <Screen>
-      <ScreenHeader title="Edit session" subtitle={session.sport} />
+    <Screen header={<ScreenHeader title="Edit session" subtitle={session.sport} />}>
       <FormScrollView>
         <SectionHeader title="Where?" />
         <SpotField spot={spot} recentSpots={recentSpots} onChange={setSpot} />
@@ -54,9 +56,14 @@ function SettingsForm({ session, navigation }) {
           label="Save changes"
           disabled={!spot}
           isLoading={mutation.isPending}
-          onPress={saveSettings}
+          onPress={() => mutation.mutate(settings)}
         />
       </ScreenFooter>
+      <UnsavedChangesGuard
+        hasChanges={hasChanges}
+        isSaved={mutation.isSuccess}
+        message="The session stays as it was."
+      />
     </Screen>
   );
 }

@@ -5,6 +5,7 @@ import { FormScrollView } from '../../../components/FormScrollView';
 import { Screen } from '../../../components/Screen';
 import { ScreenHeader } from '../../../components/ScreenHeader';
 import { SectionHeader } from '../../../components/SectionHeader';
+import { UnsavedChangesGuard } from '../../../components/UnsavedChangesGuard';
 import { useSpotClock } from '../../place/placeQueries';
 import { SlotEditor } from '../components/slots/SlotEditor';
 import { SlotRow, SlotRowGroup } from '../components/slots/SlotRow';
@@ -35,7 +36,7 @@ function SavedSlots({ session, slots }) {
   );
 }
 
-function SlotsForm({ session, navigation }) {
+function SlotsForm({ session }) {
   const [slots, setSlots] = useState([]);
   const { localNow, zoneLabel } = useSpotClock({ lat: session.spotLat, lon: session.spotLon });
   const mutation = useAddSlotsMutation(session.id);
@@ -43,8 +44,7 @@ function SlotsForm({ session, navigation }) {
   const errorCodes = slots.map(slot => getSlotErrorCode(slot, { localNow, mutation }));
 
   return (
-    <Screen>
-      <ScreenHeader title="Edit times" subtitle={session.sport} />
+    <Screen header={<ScreenHeader title="Edit times" subtitle={session.sport} />}>
       <FormScrollView>
         <SectionHeader title="Offer more times" hint={zoneLabel} />
         <SlotEditor
@@ -63,7 +63,12 @@ function SlotsForm({ session, navigation }) {
         label="Add times"
         disabled={slots.length === 0 || errorCodes.some(Boolean)}
         isLoading={mutation.isPending}
-        onPress={() => mutation.mutate({ slots }, { onSuccess: () => navigation.goBack() })}
+        onPress={() => mutation.mutate({ slots })}
+      />
+      <UnsavedChangesGuard
+        hasChanges={slots.length > 0}
+        isSaved={mutation.isSuccess}
+        message="The new times won't be offered."
       />
     </Screen>
   );

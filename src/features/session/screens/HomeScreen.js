@@ -2,7 +2,6 @@ import { format } from 'date-fns';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Button } from '../../../components/Button';
 import { ErrorState } from '../../../components/ErrorState';
 import { IconButton } from '../../../components/IconButton';
 import { Screen } from '../../../components/Screen';
@@ -15,9 +14,10 @@ import { HomeEmptyState } from '../components/home/HomeEmptyState';
 import { HomeSkeleton } from '../components/home/HomeSkeleton';
 import { JoinByCodeSheet } from '../components/home/JoinByCodeSheet';
 import { SessionList } from '../components/home/SessionList';
+import { NewSessionButton } from '../components/NewSessionButton';
 import { useSessionListQuery } from '../sessionQueries';
 
-function HomeContent({ onCreate, onEnterCode }) {
+function HomeContent({ onEnterCode }) {
   const upcomingQuery = useSessionListQuery('upcoming');
   const pastQuery = useSessionListQuery('past');
   const queries = [upcomingQuery, pastQuery];
@@ -36,40 +36,34 @@ function HomeContent({ onCreate, onEnterCode }) {
     return <HomeSkeleton />;
   }
   if (queries.every(query => query.data.length === 0)) {
-    return <HomeEmptyState onCreate={onCreate} onEnterCode={onEnterCode} />;
+    return <HomeEmptyState onEnterCode={onEnterCode} />;
   }
   return (
     <>
       <SessionList upcomingQuery={upcomingQuery} pastQuery={pastQuery} />
-      <Button
-        isPill
-        icon="plus"
-        label="New session"
-        style={styles.floatingButton}
-        onPress={onCreate}
-      />
+      <NewSessionButton isPill style={styles.floatingButton} />
     </>
   );
 }
 
-export function HomeScreen({ navigation }) {
+export function HomeScreen() {
   const { data: account } = useAccountQuery();
   const [isCodeSheetOpen, setIsCodeSheetOpen] = useState(false);
   const openCodeSheet = () => setIsCodeSheetOpen(true);
 
+  const header = (
+    <TabHeader
+      overline={format(new Date(), 'EEEE d MMMM')}
+      title={`Hi, ${isolateDirection(account.displayName)}`}
+    >
+      <IconButton icon="link-variant-plus" label="Join with a code" onPress={openCodeSheet} />
+      <InboxButton />
+    </TabHeader>
+  );
+
   return (
-    <Screen>
-      <TabHeader
-        overline={format(new Date(), 'EEEE d MMMM')}
-        title={`Hi, ${isolateDirection(account.displayName)}`}
-      >
-        <IconButton icon="link-variant-plus" label="Join with a code" onPress={openCodeSheet} />
-        <InboxButton />
-      </TabHeader>
-      <HomeContent
-        onCreate={() => navigation.navigate('ChooseSport')}
-        onEnterCode={openCodeSheet}
-      />
+    <Screen header={header}>
+      <HomeContent onEnterCode={openCodeSheet} />
       <JoinByCodeSheet isVisible={isCodeSheetOpen} onClose={() => setIsCodeSheetOpen(false)} />
     </Screen>
   );

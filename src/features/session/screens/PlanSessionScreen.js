@@ -73,8 +73,7 @@ export function PlanSessionScreen({ navigation }) {
   }
 
   return (
-    <Screen>
-      <StepHeader title={sport} stepNumber={2} />
+    <Screen header={<StepHeader title={sport} stepNumber={2} />}>
       <FormScrollView ref={scrollRef} keyboardClearance={KEYBOARD_CLEARANCE}>
         <SectionHeader title="Offer a few times" hint={zoneLabel} />
         <SlotEditor

@@ -14,7 +14,8 @@ import { SlotList } from '../components/slots/SlotList';
 import { useJoinSessionMutation, useSessionPreviewQuery } from '../sessionQueries';
 import { getFutureSlots, isFull, isOpen } from '../sessionRules';
 
-function SessionPreview({ navigation, session, shareCode }) {
+function SessionPreview({ navigation, query, shareCode }) {
+  const session = query.data;
   const { haptics } = useServices();
   const joinMutation = useJoinSessionMutation({ sessionId: session.id, shareCode });
   const isMember = session.viewerParticipantId !== null || joinMutation.isSuccess;
@@ -42,7 +43,7 @@ function SessionPreview({ navigation, session, shareCode }) {
   );
 
   return (
-    <SessionLayout session={session} footer={isOpen(session) && !isMember && joinBar}>
+    <SessionLayout session={session} query={query} footer={isOpen(session) && !isMember && joinBar}>
       <SpotCard session={session} />
       <ClosedSessionNotice status={session.status} />
       {session.status === 'voting' && (
@@ -82,5 +83,5 @@ export function SessionPreviewScreen({ navigation, route }) {
       />
     );
   }
-  return <SessionPreview navigation={navigation} session={query.data} shareCode={shareCode} />;
+  return <SessionPreview navigation={navigation} query={query} shareCode={shareCode} />;
 }

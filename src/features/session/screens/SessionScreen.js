@@ -10,13 +10,16 @@ import { SessionShortcuts } from '../components/detail/SessionShortcuts';
 import { SpotCard } from '../components/detail/SpotCard';
 import { SlotVoting } from '../components/slots/SlotVoting';
 import { createSessionScreen } from '../createSessionScreen';
+import { useSessionQuery } from '../sessionQueries';
 import { getFutureSlots, hasTicket, isAwaitingStart } from '../sessionRules';
 
 function SessionDetail({ session }) {
+  const query = useSessionQuery(session.id);
   const isVoting = session.status === 'voting';
   return (
     <SessionLayout
       session={session}
+      query={query}
       topBarButtons={<SessionMenu session={session} />}
       footer={<SessionFooter session={session} />}
     >

@@ -25,13 +25,14 @@ function ShareStep({ session, navigation, route }) {
     openShareSheet();
   }, []);
 
+  const header = route.params.isRepeat ? (
+    <ScreenHeader title={session.sport} subtitle="The group is invited again" />
+  ) : (
+    <StepHeader title={session.sport} stepNumber={3} />
+  );
+
   return (
-    <Screen>
-      {route.params.isRepeat ? (
-        <ScreenHeader title={session.sport} subtitle="The group is invited again" />
-      ) : (
-        <StepHeader title={session.sport} stepNumber={3} />
-      )}
+    <Screen header={header}>
       <FormScrollView>
         <View style={styles.introduction}>
           <Text role="heading" variant="headline">

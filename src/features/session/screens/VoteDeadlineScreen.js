@@ -3,11 +3,10 @@ import { View } from 'react-native';
 
 import { getErrorMessage } from '../../../api/errorMessages';
 import { Button } from '../../../components/Button';
-import { CheckMark } from '../../../components/CheckMark';
 import { ErrorText } from '../../../components/ErrorText';
 import { FormScrollView } from '../../../components/FormScrollView';
 import { IconTile } from '../../../components/IconTile';
-import { ListRow } from '../../../components/ListRow';
+import { RadioRow } from '../../../components/RadioRow';
 import { Screen } from '../../../components/Screen';
 import { ScreenFooter } from '../../../components/ScreenFooter';
 import { ScreenHeader } from '../../../components/ScreenHeader';
@@ -39,20 +38,17 @@ function DeadlineForm({ session, navigation }) {
   }
 
   return (
-    <Screen>
-      <ScreenHeader title="Vote deadline" subtitle={session.sport} />
+    <Screen header={<ScreenHeader title="Vote deadline" subtitle={session.sport} />}>
       <FormScrollView>
         <SectionHeader title="Answer by" hint={zoneLabel} />
         <Text color="textSecondary">Anyone who hasn't answered is reminded shortly before.</Text>
         <View role="radiogroup" aria-label="Deadline">
           {options.map(option => (
-            <ListRow
+            <RadioRow
               key={option}
-              role="radio"
-              aria-checked={option === localDeadline}
               leading={<IconTile icon={option ? 'timer-sand' : 'infinity'} />}
               title={option ? formatDayAndTime(option) : 'No deadline'}
-              trailing={<CheckMark isChecked={option === localDeadline} />}
+              isSelected={option === localDeadline}
               onPress={() => setLocalDeadline(option)}
             />
           ))}

@@ -8,8 +8,7 @@ import { spacing } from '../../../theme/theme';
 export function SettingsLayout({ title, children }) {
   const paddingBottom = useSafeAreaInsets().bottom + spacing.gutter;
   return (
-    <Screen>
-      <ScreenHeader title={title} />
+    <Screen header={<ScreenHeader title={title} />}>
       <ScrollView contentContainerStyle={[styles.content, { paddingBottom }]}>
         {children}
       </ScrollView>

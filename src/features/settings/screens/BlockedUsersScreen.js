@@ -4,11 +4,11 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { loadNextPage } from '../../../api/pagination';
 import { EmptyState } from '../../../components/EmptyState';
 import { ErrorState } from '../../../components/ErrorState';
+import { ListSkeleton } from '../../../components/ListSkeleton';
 import { LoadMoreButton } from '../../../components/LoadMoreButton';
 import { Screen } from '../../../components/Screen';
 import { ScreenHeader } from '../../../components/ScreenHeader';
 import { spacing } from '../../../theme/theme';
-import { PeopleSkeleton } from '../../profile/components/PeopleSkeleton';
 import { PersonRow } from '../../profile/components/PersonRow';
 import { RowButton } from '../../profile/components/RowButton';
 import { useBlockedUsersQuery, useUnblockUserMutation } from '../../profile/profileQueries';
@@ -41,15 +41,14 @@ function ListPlaceholder({ query }) {
   if (query.isError) {
     return <ErrorState title="We couldn't load this list" query={query} />;
   }
-  return <PeopleSkeleton />;
+  return <ListSkeleton hasAvatars hasGutter={false} />;
 }
 
 export function BlockedUsersScreen() {
   const insets = useSafeAreaInsets();
   const query = useBlockedUsersQuery();
   return (
-    <Screen>
-      <ScreenHeader title="Blocked users" />
+    <Screen header={<ScreenHeader title="Blocked users" />}>
       <FlatList
         data={query.data}
         renderItem={({ item }) => <BlockedUserRow user={item} />}

@@ -39,8 +39,7 @@ export function DeleteAccountScreen() {
   const isMistyped = !CONFIRMATION_TEXT.startsWith(text.trim());
 
   return (
-    <Screen>
-      <ScreenHeader title="Delete account" />
+    <Screen header={<ScreenHeader title="Delete account" />}>
       <FormScrollView>
         <Notice icon="alert-outline" tone="error" message="This can't be undone." />
         <View>

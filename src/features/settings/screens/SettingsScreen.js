@@ -37,7 +37,7 @@ export function SettingsScreen({ navigation }) {
           <SettingsRow
             icon="email-alert-outline"
             tone="warning"
-            title="Verify your email"
+            title="Confirm your email"
             subtitle="So we can tell you when plans change"
             onPress={() => navigation.navigate('VerifyEmail')}
           />

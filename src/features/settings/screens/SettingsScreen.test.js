@@ -59,3 +59,9 @@ describe('deleting the account', () => {
     expect(secureStorage.deleteToken).not.toHaveBeenCalled();
   });
 });
+
+it('applies the chosen appearance to native dialogs', async () => {
+  const { appearance } = await openSettingsRow('Dark');
+
+  expect(appearance.setColorScheme).toHaveBeenLastCalledWith('dark');
+});

@@ -4,6 +4,7 @@ import { ScrollView, View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { ButtonRow } from '../../../components/ButtonRow';
 import { EmptyState } from '../../../components/EmptyState';
+import { Notice } from '../../../components/Notice';
 import { Screen } from '../../../components/Screen';
 import { ScreenFooter } from '../../../components/ScreenFooter';
 import { ScreenHeader } from '../../../components/ScreenHeader';
@@ -36,6 +37,12 @@ function TicketContent({ session }) {
             <Ticket session={session} />
           </SlideIn>
         </View>
+        {/* Only the group may see the note, so it stays out of the shared image. */}
+        {Boolean(session.note) && (
+          <View style={styles.note}>
+            <Notice icon="note-text-outline" tone="neutral" message={session.note} />
+          </View>
+        )}
       </ScrollView>
       <ScreenFooter>
         <ButtonRow>
@@ -55,8 +62,7 @@ function TicketContent({ session }) {
 
 function TicketPage({ session }) {
   return (
-    <Screen>
-      <ScreenHeader title="Ticket" />
+    <Screen header={<ScreenHeader title="Ticket" />}>
       <TicketContent session={session} />
     </Screen>
   );
@@ -66,4 +72,5 @@ export const TicketScreen = createSessionScreen(TicketPage);
 
 const useStyles = createStylesHook(colors => ({
   captureArea: { padding: spacing.gutter, backgroundColor: colors.background },
+  note: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.sm },
 }));

@@ -5,13 +5,11 @@ import { useDispatch, useSelector } from 'react-redux';
 import { ErrorText } from '../../../../components/ErrorText';
 import { IconButton } from '../../../../components/IconButton';
 import { PermissionSheet } from '../../../../components/PermissionSheet';
-import { Touchable } from '../../../../components/Touchable';
 import { spacing } from '../../../../theme/theme';
 import { formatCount } from '../../../../utils/text';
 import { MediaSourceSheet } from '../../../media/components/MediaSourceSheet';
 import { messageDraftChanged, selectMessageDraft } from '../../messageDraftSlice';
 import { useVoiceRecorder } from '../../useVoiceRecorder';
-import { ActionCircle } from './ActionCircle';
 import { MessageInput } from './MessageInput';
 import { RecordButton } from './RecordButton';
 import { RecordingBar } from './RecordingBar';
@@ -36,23 +34,25 @@ export function Composer({ conversationId, onSend }) {
   function renderAction() {
     if (recorder.mode === 'handsFree' || recorder.mode === 'stopped') {
       return (
-        <Touchable aria-label="Send voice message" onPress={recorder.sendRecording}>
-          <ActionCircle icon="send" />
-        </Touchable>
+        <IconButton
+          variant="primary"
+          icon="send"
+          label="Send voice message"
+          onPress={recorder.sendRecording}
+        />
       );
     }
     if (recorder.mode === 'hold' || !body) {
       return <RecordButton recorder={recorder} />;
     }
     return (
-      <Touchable
-        aria-label="Send"
+      <IconButton
+        variant="primary"
+        icon="send"
+        label="Send"
         disabled={excessLength > 0}
-        style={excessLength > 0 && styles.disabled}
         onPress={sendText}
-      >
-        <ActionCircle icon="send" />
-      </Touchable>
+      />
     );
   }
 
@@ -97,5 +97,4 @@ export function Composer({ conversationId, onSend }) {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.sm },
   fill: { flex: 1 },
-  disabled: { opacity: 0.45 },
 });

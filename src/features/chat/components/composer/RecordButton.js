@@ -3,7 +3,9 @@ import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
 
-import { ActionCircle } from './ActionCircle';
+import { Icon } from '../../../../components/Icon';
+import { radii, sizes } from '../../../../theme/theme';
+import { createStylesHook } from '../../../../theme/ThemeContext';
 
 const HOLD_DELAY_MS = 200;
 const CANCEL_DISTANCE = 90;
@@ -11,6 +13,7 @@ const HELD_SCALE = 1.3;
 
 /** A hold records until release, and a slide to the left cancels. A tap records hands-free. */
 export function RecordButton({ recorder }) {
+  const styles = useStyles();
   const swipeBackRef = useGestureHandlerRef();
   const isHeld = recorder.mode === 'hold';
   const offset = useSharedValue(0);
@@ -63,10 +66,21 @@ export function RecordButton({ recorder }) {
         accessibilityActions={[{ name: 'activate' }]}
         onAccessibilityAction={startHandsFree}
       >
-        <Animated.View style={heldStyle}>
-          <ActionCircle icon="microphone" />
+        <Animated.View style={[styles.circle, heldStyle]}>
+          <Icon name="microphone" size={22} color="onPrimary" />
         </Animated.View>
       </View>
     </GestureDetector>
   );
 }
+
+const useStyles = createStylesHook(colors => ({
+  circle: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    width: sizes.touchTarget,
+    height: sizes.touchTarget,
+    borderRadius: radii.full,
+    backgroundColor: colors.primary,
+  },
+}));

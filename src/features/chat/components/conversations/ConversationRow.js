@@ -5,11 +5,11 @@ import { CountBadge } from '../../../../components/CountBadge';
 import { Icon } from '../../../../components/Icon';
 import { Text } from '../../../../components/Text';
 import { Touchable } from '../../../../components/Touchable';
+import { getLongPressProps } from '../../../../components/useLongPressMenu';
 import { spacing } from '../../../../theme/theme';
 import { selectUserId } from '../../../auth/authSlice';
 import { describeContent, formatPreview, useChatFormat } from '../../chatText';
 import { convertEntryToMessage } from '../../messageRows';
-import { getLongPressProps } from '../../useLongPressMenu';
 import { useQueuedMessages } from '../../useMessageQueue';
 import { ConversationAvatar } from './ConversationAvatar';
 

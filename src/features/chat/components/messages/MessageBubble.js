@@ -3,11 +3,11 @@ import { Pressable, View } from 'react-native';
 import { Icon } from '../../../../components/Icon';
 import { Text } from '../../../../components/Text';
 import { Touchable } from '../../../../components/Touchable';
+import { getLongPressProps } from '../../../../components/useLongPressMenu';
 import { radii, spacing } from '../../../../theme/theme';
 import { createStylesHook } from '../../../../theme/ThemeContext';
 import { MediaImage } from '../../../media/components/MediaImage';
 import { describeContent } from '../../chatText';
-import { getLongPressProps } from '../../useLongPressMenu';
 import { MessageText } from './MessageText';
 import { VoiceClip } from './VoiceClip';
 

@@ -4,11 +4,11 @@ import { FlatList, StyleSheet, View } from 'react-native';
 import { loadNextPage } from '../../../../api/pagination';
 import { Button } from '../../../../components/Button';
 import { IconButton } from '../../../../components/IconButton';
+import { useLongPressMenu } from '../../../../components/useLongPressMenu';
 import { radii, shadows, spacing } from '../../../../theme/theme';
 import { joinDetails } from '../../../../utils/text';
 import { PhotoViewer } from '../../../media/components/PhotoViewer';
 import { formatDaySeparator, useChatFormat } from '../../chatText';
-import { useLongPressMenu } from '../../useLongPressMenu';
 import { MessageMenu } from './MessageMenu';
 import { MessageRow } from './MessageRow';
 

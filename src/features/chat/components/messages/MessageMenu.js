@@ -13,7 +13,7 @@ import { useDeleteMessageMutation } from '../../chatQueries';
 
 /** `menu` is the result of `useLongPressMenu`, with a stored or queued message as its item. */
 export function MessageMenu({ menu }) {
-  const { item: message, sheet, openSheet, closeSheet } = menu;
+  const { item: message, openSheet, closeSheet, getSheetProps } = menu;
   const { clipboard } = useServices();
   const dispatch = useDispatch();
   const isOwn = useSelector(selectUserId) === message.senderId;
@@ -41,7 +41,7 @@ export function MessageMenu({ menu }) {
   return (
     <>
       <ActionSheet
-        isVisible={sheet === 'menu'}
+        {...getSheetProps('menu')}
         title={isOwn ? 'Your message' : `Message from ${isolateDirection(message.senderName)}`}
         actions={[
           message.body && { label: 'Copy', icon: 'content-copy', onPress: copyBody },
@@ -54,24 +54,18 @@ export function MessageMenu({ menu }) {
               }
             : { label: 'Report', icon: 'flag-outline', onPress: () => openSheet('report') },
         ]}
-        onClose={closeSheet}
       />
       <ConfirmSheet
         isDestructive
-        isVisible={sheet === 'delete'}
+        {...getSheetProps('delete')}
         title="Delete this message?"
         message={message.delivery ? "It won't be sent." : 'It disappears for everyone in the chat.'}
         confirmLabel="Yes, delete"
         isLoading={deleteMutation.isPending}
         error={message.delivery ? undefined : getErrorMessage(deleteMutation.error)}
         onConfirm={deleteMessage}
-        onClose={closeSheet}
       />
-      <ReportSheet
-        target={{ type: 'message', id: message.id }}
-        isVisible={sheet === 'report'}
-        onClose={closeSheet}
-      />
+      <ReportSheet target={{ type: 'message', id: message.id }} {...getSheetProps('report')} />
     </>
   );
 }

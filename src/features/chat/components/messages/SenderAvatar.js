@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 
+import { Avatar } from '../../../../components/Avatar';
 import { Touchable } from '../../../../components/Touchable';
 import { sizes } from '../../../../theme/theme';
-import { UserAvatar } from '../UserAvatar';
 
 export function SenderAvatar({ message, style }) {
   const navigation = useNavigation();
@@ -16,7 +16,7 @@ export function SenderAvatar({ message, style }) {
         navigation.navigate('UserProfile', { userId: message.senderId }, { pop: true })
       }
     >
-      <UserAvatar avatar={message.senderAvatar} size={28} />
+      <Avatar avatar={message.senderAvatar} size={28} />
     </Touchable>
   );
 }

@@ -41,7 +41,7 @@ function GridFooter({ query }) {
 /** Shows the queue entries in `uploads`, then the memories of `query`, newest first. */
 export function MemoryGrid({ query, uploads }) {
   const insets = useSafeAreaInsets();
-  const refreshControl = usePullToRefresh(query);
+  const refreshControl = usePullToRefresh([query]);
   const listRef = useRef(null);
   const memories = query.data ?? [];
   const newestUploadId = uploads.at(-1)?.id;

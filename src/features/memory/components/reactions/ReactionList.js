@@ -3,9 +3,9 @@ import { FlatList, StyleSheet, View } from 'react-native';
 import { getErrorMessage } from '../../../../api/errorMessages';
 import { loadNextPage } from '../../../../api/pagination';
 import { Button } from '../../../../components/Button';
-import { Skeleton, SkeletonBlock } from '../../../../components/Skeleton';
+import { ListSkeleton } from '../../../../components/ListSkeleton';
 import { Text } from '../../../../components/Text';
-import { radii, spacing } from '../../../../theme/theme';
+import { spacing } from '../../../../theme/theme';
 
 function ListMessage({ title, message, children }) {
   return (
@@ -31,16 +31,7 @@ function ListFooter({ query, isEmpty, noun }) {
     );
   }
   if (query.isPending || query.isFetchingNextPage) {
-    return (
-      <Skeleton>
-        {['70%', '45%', '60%'].map(width => (
-          <View key={width} style={styles.skeletonRow}>
-            <SkeletonBlock width={36} height={36} radius={radii.full} />
-            <SkeletonBlock width={width} />
-          </View>
-        ))}
-      </Skeleton>
-    );
+    return <ListSkeleton hasAvatars hasGutter={false} leadingSize={36} />;
   }
   return isEmpty && <ListMessage title={`No ${noun} yet`} message="Yours could be the first." />;
 }
@@ -63,5 +54,4 @@ export function ReactionList({ query, noun, data, ...listProps }) {
 const styles = StyleSheet.create({
   content: { paddingLeft: spacing.lg, paddingRight: spacing.sm },
   message: { gap: spacing.xs, paddingRight: spacing.md, paddingVertical: spacing.xxl },
-  skeletonRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, height: 56 },
 });

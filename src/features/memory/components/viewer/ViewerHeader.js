@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 
 import { Avatar } from '../../../../components/Avatar';
+import { HeaderTitle } from '../../../../components/HeaderTitle';
 import { IconButton } from '../../../../components/IconButton';
-import { Text } from '../../../../components/Text';
 import { spacing } from '../../../../theme/theme';
 import { useDeleteMemoryMutation } from '../../memoryQueries';
 import { formatAge } from '../../memoryText';
@@ -23,14 +23,11 @@ export function ViewerHeader({ memory }) {
       />
       <ProfileLink user={memory.author} style={styles.fill}>
         <Avatar avatar={memory.author.avatar} size={36} />
-        <View style={styles.fill}>
-          <Text variant="label" color="onColor" numberOfLines={1}>
-            {memory.author.displayName}
-          </Text>
-          <Text variant="small" color="inverseTextSecondary" numberOfLines={1}>
-            {deleteMutation.isPending ? 'Deleting…' : formatAge(memory.createdAt)}
-          </Text>
-        </View>
+        <HeaderTitle
+          isInverse
+          title={memory.author.displayName}
+          subtitle={deleteMutation.isPending ? 'Deleting…' : formatAge(memory.createdAt)}
+        />
       </ProfileLink>
       <ItemMenuButton type="memory" item={memory} color="onColor" deleteMutation={deleteMutation} />
     </View>

@@ -12,18 +12,26 @@ import { IconButton } from '../../../../components/IconButton';
 import { Screen } from '../../../../components/Screen';
 import { SportSurface } from '../../../../components/SportSurface';
 import { Text } from '../../../../components/Text';
+import { usePullToRefresh } from '../../../../components/usePullToRefresh';
 import { getSportStyle } from '../../../../theme/sportStyles';
 import { radii, sizes, spacing } from '../../../../theme/theme';
+import { useTheme } from '../../../../theme/ThemeContext';
 import { SessionHeading } from './SessionHeading';
 
 const TOP_BAR_HEIGHT = sizes.touchTarget + 2 * spacing.md;
 const CARD_OVERLAP = 36;
 
 /** A hero in the sport's colour under a fixed top bar. The first child overlaps the hero. */
-export function SessionLayout({ session, topBarButtons, footer, children }) {
+export function SessionLayout({ session, query, topBarButtons, footer, children }) {
+  const { colors } = useTheme();
   const navigation = useNavigation();
   const isFocused = useIsFocused();
   const insets = useSafeAreaInsets();
+  const sportFill = { backgroundColor: getSportStyle(session.sport).color };
+  const refreshControl = usePullToRefresh([query], {
+    tintColor: colors.onColor,
+    progressViewOffset: insets.top,
+  });
   const scrollOffset = useSharedValue(0);
   const handleScroll = useAnimatedScrollHandler(event => scrollOffset.set(event.contentOffset.y));
   const fillStyle = useAnimatedStyle(() => ({
@@ -37,13 +45,7 @@ export function SessionLayout({ session, topBarButtons, footer, children }) {
     <Screen isFullBleed>
       {isFocused && <StatusBar barStyle="light-content" />}
       <View style={[styles.topBar, { paddingTop: insets.top + spacing.md }]}>
-        <Animated.View
-          style={[
-            StyleSheet.absoluteFill,
-            { backgroundColor: getSportStyle(session.sport).color },
-            fillStyle,
-          ]}
-        />
+        <Animated.View style={[StyleSheet.absoluteFill, sportFill, fillStyle]} />
         <IconButton
           variant="onColor"
           icon="chevron-left"
@@ -57,7 +59,13 @@ export function SessionLayout({ session, topBarButtons, footer, children }) {
         </Animated.View>
         {topBarButtons}
       </View>
-      <Animated.ScrollView bounces={false} scrollEventThrottle={16} onScroll={handleScroll}>
+      <View style={[styles.overscrollFill, sportFill]} />
+      <Animated.ScrollView
+        contentContainerStyle={[styles.content, { backgroundColor: colors.background }]}
+        refreshControl={refreshControl}
+        scrollEventThrottle={16}
+        onScroll={handleScroll}
+      >
         <SportSurface
           sport={session.sport}
           style={[styles.hero, { paddingTop: insets.top + TOP_BAR_HEIGHT }]}
@@ -85,6 +93,9 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.md,
   },
   topBarTitle: { flex: 1 },
+  // Continues the hero while iOS pulls the content down.
+  overscrollFill: { position: 'absolute', top: 0, left: 0, right: 0, height: '50%' },
+  content: { flexGrow: 1 },
   hero: {
     paddingHorizontal: spacing.gutter,
     paddingBottom: CARD_OVERLAP + spacing.lg,

@@ -5,8 +5,9 @@ import { EmptyState } from '../../../../components/EmptyState';
 import { SportTile } from '../../../../components/SportTile';
 import { radii, spacing } from '../../../../theme/theme';
 import { createStylesHook } from '../../../../theme/ThemeContext';
+import { NewSessionButton } from '../NewSessionButton';
 
-export function HomeEmptyState({ onCreate, onEnterCode }) {
+export function HomeEmptyState({ onEnterCode }) {
   const styles = useStyles();
   const illustration = (
     <View style={styles.tiles}>
@@ -25,7 +26,7 @@ export function HomeEmptyState({ onCreate, onEnterCode }) {
       message="Offer a few times and share the link. Friends vote without the app."
     >
       <View style={styles.actions}>
-        <Button icon="plus" label="New session" onPress={onCreate} />
+        <NewSessionButton />
         <Button variant="link" label="I have a code" onPress={onEnterCode} />
       </View>
     </EmptyState>

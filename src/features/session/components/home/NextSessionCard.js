@@ -45,6 +45,7 @@ export function NextSessionCard({ summary, onPress }) {
         <View style={styles.row}>
           <AvatarStack
             avatars={summary.playerAvatars}
+            totalCount={summary.playerCount}
             ringColor={getSportStyle(summary.sport).color}
             size={28}
           />

@@ -62,7 +62,12 @@ export function SessionCard({ summary, onPress }) {
           {joinDetails(...details)}
         </Text>
         <View style={styles.row}>
-          <AvatarStack avatars={summary.playerAvatars} ringColor={colors.card} size={22} />
+          <AvatarStack
+            avatars={summary.playerAvatars}
+            totalCount={summary.playerCount}
+            ringColor={colors.card}
+            size={22}
+          />
           <Text
             variant="small"
             weight={prompt ? 'bold' : 'regular'}

@@ -18,7 +18,7 @@ export function SessionList({ upcomingQuery, pastQuery }) {
   useScrollToTop(listRef);
   const [isPastSelected, setIsPastSelected] = useState(false);
   const query = isPastSelected ? pastQuery : upcomingQuery;
-  const refreshControl = usePullToRefresh(query);
+  const refreshControl = usePullToRefresh([query]);
   const nextSession = upcomingQuery.data.find(summary => summary.attendance === 'confirmed');
   const openSession = summary => navigation.navigate('Session', { sessionId: summary.id });
   const emptyMessage = isPastSelected

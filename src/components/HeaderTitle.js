@@ -1,0 +1,31 @@
+import { StyleSheet, View } from 'react-native';
+
+import { Text } from './Text';
+
+// A header does not scroll, so its text scales less than the content below it.
+const LINE_PROPS = { numberOfLines: 1, maxFontSizeMultiplier: 1.3 };
+
+/** The text of a header row. `isInverse` is for a surface that is black in both themes. */
+export function HeaderTitle({ overline, title, subtitle, variant = 'heading', isInverse = false }) {
+  const renderDetail = text =>
+    Boolean(text) && (
+      <Text
+        variant="small"
+        color={isInverse ? 'inverseTextSecondary' : 'textSecondary'}
+        {...LINE_PROPS}
+      >
+        {text}
+      </Text>
+    );
+  return (
+    <View style={styles.text}>
+      {renderDetail(overline)}
+      <Text role="heading" variant={variant} color={isInverse ? 'onColor' : 'text'} {...LINE_PROPS}>
+        {title}
+      </Text>
+      {renderDetail(subtitle)}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ text: { flex: 1 } });
