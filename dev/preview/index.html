@@ -26,6 +26,11 @@
       textarea {
         field-sizing: content;
       }
+      /* Yoga breaks a word that is wider than its parent, where CSS lets it overflow. */
+      :where([dir='auto']) {
+        min-width: 0;
+        max-width: 100%;
+      }
       dialog {
         width: 280px;
         border: 0;

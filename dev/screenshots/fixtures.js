@@ -5,10 +5,13 @@ const SEEDED_LOGIN = { email: 'lea@example.com', password: 'play-and-eat' };
 
 export const test = baseTest.extend({
   /** The seeded organiser. Scenes share her, so a scene that changes data uses `organiser`. */
-  async seededUser({}, provide) {
-    const { token } = await callApi(null, 'POST /auth/login', SEEDED_LOGIN);
-    await provide({ ...(await callApi({ token }, 'GET /me')), token });
-  },
+  seededUser: [
+    async ({}, provide) => {
+      const { token } = await callApi(null, 'POST /auth/login', SEEDED_LOGIN);
+      await provide({ ...(await callApi({ token }, 'GET /me')), token });
+    },
+    { scope: 'worker' },
+  ],
 
   async seededApp({ openApp, seededUser }, provide) {
     await provide(await openApp(seededUser));

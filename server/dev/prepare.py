@@ -17,6 +17,7 @@ from dev.services import create_dev_services
 from dev.settings import load_dev_settings
 from thirdhalf.core.clock import get_now
 from thirdhalf.core.database import open_transaction
+from thirdhalf.core.rate_limits import get_rate_limiter
 from thirdhalf.notifications.models import Notification
 from thirdhalf.places.importing import import_bundled_places
 from thirdhalf.places.models import Place
@@ -48,6 +49,8 @@ def prepare_environment(drop_existing: bool = False) -> None:
         sys.exit(f"PostgreSQL is unusable at DATABASE_URL={make_url(database_url)}: {reason}")
 
     create_worker(settings, create_dev_services(settings))
+    if drop_existing:
+        get_rate_limiter().shared_counters.storage.reset()
     with open_transaction() as db:
         if db.scalar(select(Place.id).limit(1)) is None:
             import_bundled_places(db)

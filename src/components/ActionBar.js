@@ -5,27 +5,31 @@ import { createStylesHook } from '../theme/ThemeContext';
 import { Button } from './Button';
 import { ScreenFooter } from './ScreenFooter';
 import { Text } from './Text';
+import { useIsNarrowScreen } from './useIsNarrowScreen';
 
 /** The dark bar with a screen's current `value` and its main button. */
-export function ActionBar({ caption, value, ...buttonProps }) {
+export function ActionBar({ caption, value, icon, avoidsKeyboard, ...buttonProps }) {
   const styles = useStyles();
+  const isNarrow = useIsNarrowScreen();
   return (
-    <ScreenFooter style={styles.footer}>
+    <ScreenFooter avoidsKeyboard={avoidsKeyboard} style={styles.footer}>
       <View style={styles.bar}>
         <View accessible style={styles.summary}>
-          <Text
-            variant="small"
-            color="inverseTextSecondary"
-            numberOfLines={1}
-            maxFontSizeMultiplier={1.3}
-          >
+          <Text variant="small" color="inverseTextSecondary" numberOfLines={1} hasLimitedScale>
             {caption}
           </Text>
-          <Text variant="label" color="onColor" numberOfLines={1} maxFontSizeMultiplier={1.3}>
+          <Text variant="label" color="onColor" numberOfLines={1} hasLimitedScale>
             {value}
           </Text>
         </View>
-        <Button isPill style={styles.button} {...buttonProps} />
+        <Button
+          isPill
+          hasLimitedScale
+          icon={isNarrow ? null : icon}
+          disabledVariant="inverseDisabled"
+          style={styles.button}
+          {...buttonProps}
+        />
       </View>
     </ScreenFooter>
   );
@@ -50,5 +54,5 @@ const useStyles = createStylesHook(colors => ({
     ...shadows.floating,
   },
   summary: { flex: 1 },
-  button: { maxWidth: '62%' },
+  button: { minWidth: 88, maxWidth: '62%' },
 }));

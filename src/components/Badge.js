@@ -12,7 +12,7 @@ export function Badge({ label, icon, tone }) {
   return (
     <View style={[styles.badge, { backgroundColor: colors[fill] }]}>
       {icon && <Icon name={icon} size={14} color={content} />}
-      <Text variant="small" weight="semiBold" color={content}>
+      <Text hasLimitedScale variant="small" weight="semiBold" color={content}>
         {label}
       </Text>
     </View>

@@ -1,10 +1,10 @@
-import { Easing, Keyboard, View } from 'react-native';
+import { Easing, Keyboard, Platform, View } from 'react-native';
 import {
   GestureDetector,
   GestureHandlerRootView,
   usePanGesture,
 } from 'react-native-gesture-handler';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { KeyboardAvoidingView, useKeyboardState } from 'react-native-keyboard-controller';
 import Modal from 'react-native-modal';
 import Animated, {
   useAnimatedStyle,
@@ -15,7 +15,7 @@ import Animated, {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { radii, sizes, spacing } from '../theme/theme';
-import { createStylesHook, useTheme } from '../theme/ThemeContext';
+import { createStylesHook } from '../theme/ThemeContext';
 import { Touchable } from './Touchable';
 
 const OPEN_DURATION_MS = 360;
@@ -33,8 +33,11 @@ const SPRING_IN = {
  */
 export function BottomSheet({ isVisible, onClose, onHidden, children }) {
   const styles = useStyles();
-  const { colors } = useTheme();
   const isMotionReduced = useReducedMotion();
+  const handleHidden = () => onHidden?.();
+  // `onModalHide` fires before iOS has dismissed the view controller. Only iOS has `onDismiss`.
+  const hiddenProps =
+    Platform.OS === 'ios' ? { onDismiss: handleHidden } : { onModalHide: handleHidden };
 
   return (
     <Modal
@@ -43,14 +46,15 @@ export function BottomSheet({ isVisible, onClose, onHidden, children }) {
       animationOut={isMotionReduced ? 'fadeOut' : 'slideOutDown'}
       animationInTiming={OPEN_DURATION_MS}
       animationOutTiming={CLOSE_DURATION_MS}
-      backdropColor={colors.backdrop}
+      // The library's own backdrop is a control without a label.
+      customBackdrop={<View style={styles.backdrop} />}
       backdropOpacity={0.6}
       backdropTransitionOutTiming={CLOSE_DURATION_MS}
       navigationBarTranslucent
       statusBarTranslucent
       style={styles.modal}
       onBackButtonPress={onClose}
-      onModalHide={() => onHidden?.()}
+      {...hiddenProps}
     >
       <GestureHandlerRootView>
         <SheetPanel onClose={onClose}>{children}</SheetPanel>
@@ -62,6 +66,7 @@ export function BottomSheet({ isVisible, onClose, onHidden, children }) {
 function SheetPanel({ onClose, children }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const bottomInset = useKeyboardState(state => state.isVisible) ? 0 : insets.bottom;
   const dragOffset = useSharedValue(0);
   const dragStyle = useAnimatedStyle(() => ({ transform: [{ translateY: dragOffset.get() }] }));
   const dragGesture = usePanGesture({
@@ -82,11 +87,7 @@ function SheetPanel({ onClose, children }) {
         onPress={handleBackdropPress}
       />
       <Animated.View
-        style={[
-          styles.panel,
-          { paddingBottom: Math.max(insets.bottom, spacing.gutter) },
-          dragStyle,
-        ]}
+        style={[styles.panel, { paddingBottom: Math.max(bottomInset, spacing.gutter) }, dragStyle]}
       >
         <GestureDetector gesture={dragGesture}>
           <View style={styles.handleArea}>
@@ -101,6 +102,7 @@ function SheetPanel({ onClose, children }) {
 
 const useStyles = createStylesHook(colors => ({
   modal: { margin: 0 },
+  backdrop: { flex: 1, backgroundColor: colors.backdrop },
   fill: { flex: 1 },
   panel: {
     flexShrink: 1,

@@ -12,6 +12,12 @@ const VARIANT_COLORS = {
   contrast: { fill: 'text', border: 'text', content: 'background' },
   destructive: { fill: 'errorFill', border: 'errorFill', content: 'error' },
   link: { fill: 'transparent', border: 'transparent', content: 'accent' },
+  disabled: { fill: 'inset', border: 'inset', content: 'textSecondary' },
+  inverseDisabled: {
+    fill: 'inverseBorder',
+    border: 'inverseBorder',
+    content: 'inverseTextSecondary',
+  },
 };
 
 export function Button({
@@ -19,14 +25,16 @@ export function Button({
   icon,
   trailingIcon,
   variant = 'primary',
+  disabledVariant = 'disabled',
   isPill = false,
+  hasLimitedScale = false,
   isLoading = false,
   disabled = false,
   style,
   ...touchableProps
 }) {
   const { colors } = useTheme();
-  const { fill, border, content } = VARIANT_COLORS[variant];
+  const { fill, border, content } = VARIANT_COLORS[disabled ? disabledVariant : variant];
 
   return (
     <Touchable
@@ -37,14 +45,21 @@ export function Button({
         styles.button,
         { backgroundColor: colors[fill], borderColor: colors[border] },
         isPill && styles.pill,
-        disabled && styles.disabled,
+
         style,
       ]}
       {...touchableProps}
     >
       {isLoading && <ActivityIndicator color={colors[content]} />}
       {icon && !isLoading && <Icon name={icon} color={content} />}
-      <Text variant="label" weight="bold" color={content} align="center" style={styles.label}>
+      <Text
+        variant="label"
+        weight="bold"
+        color={content}
+        align="center"
+        hasLimitedScale={hasLimitedScale}
+        style={styles.label}
+      >
         {label}
       </Text>
       {trailingIcon && <Icon name={trailingIcon} color={content} />}
@@ -59,12 +74,11 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: spacing.sm,
     minHeight: sizes.control,
-    paddingHorizontal: spacing.gutter,
+    paddingHorizontal: spacing.sm,
     paddingVertical: spacing.xs,
     borderRadius: radii.control,
     borderWidth: 1,
   },
-  pill: { borderRadius: radii.full },
-  disabled: { opacity: 0.45 },
+  pill: { paddingHorizontal: spacing.gutter, borderRadius: radii.full },
   label: { flexShrink: 1 },
 });

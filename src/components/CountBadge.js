@@ -1,32 +1,29 @@
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { radii } from '../theme/theme';
-import { createStylesHook } from '../theme/ThemeContext';
+import { useTheme } from '../theme/ThemeContext';
+import { TONES } from '../theme/tones';
 import { Text } from './Text';
 
 const MAX_COUNT = 99;
 
 /** Decorative: the enclosing control's label must state the count. Renders nothing for 0. */
-export function CountBadge({ count, isMuted = false, style }) {
-  const styles = useStyles();
+export function CountBadge({ count, tone = 'primary', style }) {
+  const { colors } = useTheme();
+  const { fill, content } = TONES[tone];
   if (!count) {
     return null;
   }
   return (
-    <View aria-hidden style={[styles.badge, isMuted && styles.muted, style]}>
-      <Text
-        variant="tiny"
-        weight="bold"
-        color={isMuted ? 'text' : 'onPrimary'}
-        maxFontSizeMultiplier={1.3}
-      >
+    <View aria-hidden style={[styles.badge, { backgroundColor: colors[fill] }, style]}>
+      <Text variant="tiny" weight="bold" color={content} hasLimitedScale>
         {count > MAX_COUNT ? `${MAX_COUNT}+` : count}
       </Text>
     </View>
   );
 }
 
-const useStyles = createStylesHook(colors => ({
+const styles = StyleSheet.create({
   badge: {
     alignItems: 'center',
     justifyContent: 'center',
@@ -34,7 +31,5 @@ const useStyles = createStylesHook(colors => ({
     minHeight: 20,
     paddingHorizontal: 5,
     borderRadius: radii.full,
-    backgroundColor: colors.primary,
   },
-  muted: { backgroundColor: colors.border },
-}));
+});

@@ -2,8 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Text } from './Text';
 
-// A header does not scroll, so its text scales less than the content below it.
-const LINE_PROPS = { numberOfLines: 1, maxFontSizeMultiplier: 1.3 };
+const LINE_PROPS = { numberOfLines: 1, hasLimitedScale: true };
 
 /** The text of a header row. `isInverse` is for a surface that is black in both themes. */
 export function HeaderTitle({ overline, title, subtitle, variant = 'heading', isInverse = false }) {

@@ -22,7 +22,7 @@ export function OfflineBanner({
         variant="small"
         weight="semiBold"
         color="warning"
-        maxFontSizeMultiplier={1.3}
+        hasLimitedScale
         style={styles.message}
       >
         {message}

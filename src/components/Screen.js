@@ -34,7 +34,7 @@ export function Screen({ isFullBleed = false, header, offlineMessage, children }
   return (
     <View style={[styles.screen, { paddingTop: insets.top }]}>
       {header}
-      <OfflineBanner message={offlineMessage} />
+      <OfflineBanner message={offlineMessage} style={styles.banner} />
       {children}
     </View>
   );
@@ -42,4 +42,5 @@ export function Screen({ isFullBleed = false, header, offlineMessage, children }
 
 const useStyles = createStylesHook(colors => ({
   screen: { flex: 1, overflow: 'hidden', backgroundColor: colors.background },
+  banner: { marginBottom: spacing.sm },
 }));

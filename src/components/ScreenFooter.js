@@ -5,11 +5,12 @@ import { spacing } from '../theme/theme';
 import { createStylesHook } from '../theme/ThemeContext';
 
 /** Holds a screen's main action below its scroll view, clear of the home bar and the keyboard. */
-export function ScreenFooter({ style, children }) {
+export function ScreenFooter({ avoidsKeyboard = true, style, children }) {
   const styles = useStyles();
   const paddingBottom = Math.max(useSafeAreaInsets().bottom, spacing.gutter);
   return (
     <KeyboardStickyView
+      enabled={avoidsKeyboard}
       offset={{ opened: paddingBottom - spacing.sm }}
       style={[styles.footer, { paddingBottom }, style]}
     >

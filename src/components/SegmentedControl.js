@@ -24,7 +24,7 @@ export function SegmentedControl({ label, options, value, onChange }) {
             onPress={() => onChange(option.value)}
           >
             <Icon name={option.icon} size={18} color={color} />
-            <Text weight="semiBold" color={color} maxFontSizeMultiplier={1.3}>
+            <Text weight="semiBold" color={color} hasLimitedScale>
               {option.label}
             </Text>
           </Touchable>

@@ -1,11 +1,17 @@
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { spacing } from '../theme/theme';
 import { ErrorText } from './ErrorText';
 import { Text } from './Text';
 
+// With less height above the keyboard, a subtitle would push the first field out of view.
+const MIN_HEIGHT_FOR_SUBTITLE = 400;
+
 /** The layout inside a `BottomSheet`. A toast is hidden behind a modal, so `error` is inline. */
 export function SheetContent({ leading, title, subtitle, error, footer, children }) {
+  const keyboardHeight = useKeyboardState(state => (state.isVisible ? state.height : 0));
+  const fitsSubtitle = useWindowDimensions().height - keyboardHeight >= MIN_HEIGHT_FOR_SUBTITLE;
   return (
     <>
       <ScrollView
@@ -20,7 +26,7 @@ export function SheetContent({ leading, title, subtitle, error, footer, children
               {title}
             </Text>
           </View>
-          {Boolean(subtitle) && <Text color="textSecondary">{subtitle}</Text>}
+          {Boolean(subtitle) && fitsSubtitle && <Text color="textSecondary">{subtitle}</Text>}
         </View>
         {children}
       </ScrollView>

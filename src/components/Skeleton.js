@@ -29,5 +29,5 @@ export function Skeleton({ style, children }) {
 
 export function SkeletonBlock({ width, height = 14, radius = radii.control }) {
   const { colors } = useTheme();
-  return <View style={{ width, height, borderRadius: radius, backgroundColor: colors.inset }} />;
+  return <View style={{ width, height, borderRadius: radius, backgroundColor: colors.skeleton }} />;
 }

@@ -12,7 +12,13 @@ export function Stepper({ label, value, valueLabel = value, min, max, onChange }
         disabled={value <= min}
         onPress={() => onChange(value - 1)}
       />
-      <Text aria-live="polite" variant="heading" align="center" style={styles.value}>
+      <Text
+        hasLimitedScale
+        aria-live="polite"
+        variant="heading"
+        align="center"
+        style={styles.value}
+      >
         {valueLabel}
       </Text>
       <IconButton

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { TextInput, View } from 'react-native';
 
-import { fonts, radii, sizes, spacing, typography } from '../theme/theme';
+import { fonts, maxFontScales, radii, sizes, spacing, typography } from '../theme/theme';
 import { createStylesHook, useTheme } from '../theme/ThemeContext';
 import { ErrorText } from './ErrorText';
 import { Icon } from './Icon';
@@ -38,7 +38,7 @@ export function TextField({
         <TextInput
           aria-label={label}
           keyboardAppearance={isDark ? 'dark' : 'light'}
-          maxFontSizeMultiplier={2}
+          maxFontSizeMultiplier={maxFontScales.label}
           placeholderTextColor={colors.textSecondary}
           style={styles.input}
           onFocus={() => setIsFocused(true)}

@@ -34,11 +34,11 @@ function ToastCard({ title, message, icon, tone, onPress }) {
     <Touchable role="alert" style={styles.card} onPress={handlePress}>
       <IconTile icon={icon} tone={tone} size={36} />
       <View style={styles.text}>
-        <Text weight="semiBold" color="onColor">
+        <Text hasLimitedScale weight="semiBold" color="onColor">
           {title}
         </Text>
         {Boolean(message) && (
-          <Text variant="small" color="inverseTextSecondary" numberOfLines={3}>
+          <Text hasLimitedScale variant="small" color="inverseTextSecondary" numberOfLines={3}>
             {message}
           </Text>
         )}

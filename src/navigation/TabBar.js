@@ -39,7 +39,7 @@ function TabButton({ name, isSelected, unreadCount, onPress }) {
         />
       </Animated.View>
       <View style={[styles.indicator, isSelected && styles.selectedIndicator]} />
-      <Text variant="tiny" weight="semiBold" color={color} maxFontSizeMultiplier={1.3}>
+      <Text variant="tiny" weight="semiBold" color={color} hasLimitedScale>
         {name}
       </Text>
       <CountBadge count={unreadCount} style={styles.badge} />

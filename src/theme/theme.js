@@ -8,6 +8,7 @@ const commonColors = {
   inverseBorder: '#2B2B2B',
   inverseTextSecondary: '#A0AAB5',
   backdrop: '#000000',
+  alert: '#C62828',
   transparent: 'transparent',
 };
 
@@ -18,6 +19,7 @@ export const lightTheme = {
     background: '#FFFFFF',
     card: '#FFFFFF',
     inset: '#F5F7FA',
+    skeleton: '#EAEDF1',
     border: '#E5E7EB',
     control: '#8A9099',
     text: '#111111',
@@ -42,6 +44,7 @@ export const darkTheme = {
     background: '#000000',
     card: '#161616',
     inset: '#1F1F1F',
+    skeleton: '#262626',
     border: '#2B2B2B',
     control: '#6F7782',
     text: '#FFFFFF',
@@ -86,6 +89,22 @@ export const typography = {
     letterSpacing: 1.1,
     textTransform: 'uppercase',
   },
+};
+
+// Larger text scales less, as on Android, so that headings stay larger than body text and fit.
+export const maxFontScales = {
+  poster: 1,
+  display: 1.15,
+  headline: 1.3,
+  title: 1.4,
+  heading: 1.65,
+  label: 1.75,
+  body: 1.8,
+  small: 2,
+  tiny: 2,
+  caption: 2,
+  // Text in a bar, tile or badge that cannot grow or scroll.
+  limited: 1.3,
 };
 
 export const spacing = { xs: 4, sm: 8, md: 12, gutter: 16, lg: 20, xl: 24, xxl: 32 };

@@ -25,11 +25,21 @@ test('discover offline and without a location', async ({ openApp, seededUser }) 
   await captureState(app, 'community/discover-location-denied');
 });
 
+test('no public sessions', async ({ emptyApp: app }) => {
+  await app.route('**/discover*', route =>
+    route.fulfill({ json: { items: [], nextCursor: null } }),
+  );
+  await openTab(app, 'Discover');
+  await captureState(app, 'community/discover-empty');
+});
+
 test('profiles', async ({ seededApp: app }) => {
   await openTab(app, 'Profile');
   await captureState(app, 'community/profile');
   await longPress(app.getByRole('button', { name: /^Sam/ }));
   await captureState(app, 'community/contact-menu');
+  await pressButton(app, 'Remove contact');
+  await captureState(app, 'community/remove-contact-sheet');
   await closeSheet(app);
   await pressRow(app, /^Sam/);
   await captureState(app, 'community/user');

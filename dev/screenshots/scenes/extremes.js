@@ -37,6 +37,14 @@ test('ticket with 40 participants and the longest texts', async ({ openApp }) =>
   await captureState(app, 'extremes/ticket');
 });
 
+test('waitlist of a full session', async ({ openSession }) => {
+  const { organiser, session } = await createCrowdedSession();
+  const member = await createMember('Sam', session);
+  const app = await openSession(member, await lockFirstSlot(organiser, session));
+  await pressButton(app, 'Join the waitlist');
+  await captureState(app, 'extremes/waitlist');
+});
+
 test('chat and profile with the longest texts', async ({ openApp, session }) => {
   const sender = await createMember('Alexandra Featherstonehaugh II', session);
   await postMessage(sender, session, `${generateText(200)} https://example.com/${'x'.repeat(80)}`);

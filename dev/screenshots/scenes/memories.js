@@ -10,6 +10,11 @@ async function openSeededMemories(app) {
   await pressButton(app, 'Memories');
 }
 
+async function openCamera(app) {
+  await pressButton(app, 'Add a memory');
+  await pressButton(app, 'Take a photo or video');
+}
+
 test('grid and viewer', async ({ seededApp: app }) => {
   await openSeededMemories(app);
   await captureState(app, 'memories/grid');
@@ -25,6 +30,8 @@ test('grid and viewer', async ({ seededApp: app }) => {
   await captureState(app, 'memories/comments');
   await fillField(app, 'Comment', 'Rematch on Friday?');
   await captureState(app, 'memories/comments-keyboard', { isKeyboardOpen: true });
+  await pressButton(app, 'Close comments');
+  await captureState(app, 'memories/comment-discard-sheet');
 });
 
 test('camera and upload', async ({ openSession, organiser, session }) => {
@@ -32,8 +39,7 @@ test('camera and upload', async ({ openSession, organiser, session }) => {
   await pressButton(app, 'Memories');
   await captureState(app, 'memories/empty');
   await app.context().setOffline(true);
-  await pressButton(app, 'Add a memory');
-  await pressButton(app, 'Take a photo or video');
+  await openCamera(app);
   await captureState(app, 'memories/camera');
   await pressButton(app, 'Take photo');
   await captureState(app, 'memories/camera-review');
@@ -47,11 +53,29 @@ test('camera and upload', async ({ openSession, organiser, session }) => {
   await captureState(app, 'memories/upload-failed');
 });
 
+test('video', async ({ openSession, organiser, session }) => {
+  const app = await openSession(organiser, session);
+  await pressButton(app, 'Memories');
+  await openCamera(app);
+  await selectOption(app, 'Video');
+  await pressButton(app, 'Start recording');
+  await captureState(app, 'memories/camera-recording');
+  await pressButton(app, 'Stop recording');
+  await pressButton(app, 'Use video');
+  await pressRow(app, 'Video by Léa');
+  await captureState(app, 'memories/viewer-video');
+  await pressButton(app, 'Options for this memory');
+  await pressButton(app, 'Delete memory');
+  await captureState(app, 'memories/delete-sheet');
+  await closeSheet(app);
+  await pressButton(app, '0 comments');
+  await captureState(app, 'memories/comments-empty');
+});
+
 test('denied camera', async ({ openSession, organiser, session }) => {
   const app = await openSession(organiser, session, DENIED_PERMISSIONS);
   await pressButton(app, 'Memories');
-  await pressButton(app, 'Add a memory');
-  await pressButton(app, 'Take a photo or video');
+  await openCamera(app);
   await captureState(app, 'memories/camera-denied');
 });
 
@@ -59,4 +83,12 @@ test('memories outage', async ({ seededApp: app }) => {
   const captureLoadingAndError = await startOutage(app, /memories$/);
   await openSeededMemories(app);
   await captureLoadingAndError('memories/grid');
+});
+
+test('comments outage', async ({ seededApp: app }) => {
+  const captureLoadingAndError = await startOutage(app, /comments$/);
+  await openSeededMemories(app);
+  await pressRow(app, 'Photo by Tom');
+  await pressButton(app, '3 comments');
+  await captureLoadingAndError('memories/comments');
 });

@@ -51,6 +51,14 @@ test('group', async ({ seededApp: app }) => {
   await pressButton(app, 'Answer for them');
   await captureState(app, 'organising/guest-votes-sheet');
   await closeSheet(app);
+  await pressButton(app, 'Options for Sam');
+  await pressButton(app, 'Make organiser');
+  await captureState(app, 'organising/hand-over-sheet');
+  await closeSheet(app);
+  await pressButton(app, 'Options for Sam');
+  await pressButton(app, 'Remove from session');
+  await captureState(app, 'organising/remove-sheet');
+  await closeSheet(app);
   await pressRow(app, 'Invite contacts');
   await captureState(app, 'organising/invite');
 });

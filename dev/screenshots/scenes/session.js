@@ -66,6 +66,18 @@ test('ticket', async ({ openApp, seededUser }) => {
   await captureState(app, 'session/ticket-calendar-denied');
 });
 
+test('ticket that is already in the calendar', async ({ openSession, organiser, session }) => {
+  const app = await openSession(organiser, await lockFirstSlot(organiser, session));
+  await pressButton(app, 'Ticket');
+  await pressButton(app, 'Add to calendar');
+  await pressButton(app, 'Save');
+  const { localStart, durationMin } = session.slots[1];
+  await callApi(organiser, `POST /sessions/${session.id}/reschedule`, { localStart, durationMin });
+  await pressButton(app, 'Add to calendar');
+  await app.getByText('The time has changed').waitFor();
+  await captureState(app, 'session/ticket-moved-sheet');
+});
+
 test('played session', async ({ seededApp: app }) => {
   await selectOption(app, 'Past');
   await pressRow(app, /Basketball.*Played/);
@@ -97,6 +109,13 @@ test('invitation link', async ({ openApp, openPage, session }) => {
   await captureState(app, 'session/merge-prompt');
   await pressButton(app, "No, I'm someone else");
   await captureState(app, 'session/preview');
+});
+
+test('expired merge token', async ({ openApp, session }) => {
+  const link = `thirdhalf://s/${session.shareCode}?mergeToken=expired`;
+  const app = await openApp(await createUser('Sam'), { link });
+  await app.getByText('This link has expired').waitFor();
+  await captureState(app, 'session/preview-expired');
 });
 
 test('unknown link', async ({ openApp, organiser }) => {

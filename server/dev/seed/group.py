@@ -9,6 +9,8 @@ from sqlalchemy.orm import Session
 
 from thirdhalf.auth.passwords import create_password_user
 from thirdhalf.core.clock import get_now
+from thirdhalf.notifications.inbox import delete_notifications
+from thirdhalf.notifications.models import Notification
 from thirdhalf.sessions import lifecycle
 from thirdhalf.sessions.access import get_member
 from thirdhalf.sessions.creation import create_session
@@ -93,7 +95,7 @@ def seed_restaurant_votes(db: Session, *, session: SportSession, voter_ids: list
     option_id = db.scalars(
         select(RestaurantOption.id)
         .filter_by(session_id=session.id)
-        .order_by(RestaurantOption.distance_meters)
+        .order_by(RestaurantOption.cuisine.is_(None), RestaurantOption.distance_meters)
         .limit(1)
     ).one()
     for user_id in voter_ids:
@@ -132,6 +134,7 @@ def seed_group(db: Session) -> dict[str, UUID]:
         starts=[(3, time(19)), (4, time(18))],
         votes={"Léa": [0], "Sam": [0, 1], "Noor": [0], "Tom": [0]},
     )
+    padel.note = "Court 3. Bring a light shirt."
     winner_id = seed_restaurant_votes(db, session=padel, voter_ids=list(user_ids.values()))
     lifecycle.finalise_session(db, session=padel, option_id=winner_id)
 
@@ -146,4 +149,6 @@ def seed_group(db: Session) -> dict[str, UUID]:
     seed_restaurant_votes(db, session=basketball, voter_ids=[user_ids["Tom"]])
     list_slots(db, session_id=basketball.id)[0].start -= timedelta(days=3)
     lifecycle.complete_session(db, session=basketball)
+    # These name the date that the slot had before it was moved into the past.
+    delete_notifications(db, Notification.session_id == basketball.id)
     return user_ids

@@ -1,10 +1,11 @@
 import { useEffect, useState } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { getErrorMessage } from '../../../api/errorMessages';
 import { Button } from '../../../components/Button';
 import { ErrorText } from '../../../components/ErrorText';
 import { Text } from '../../../components/Text';
-import { sizes } from '../../../theme/theme';
+import { spacing } from '../../../theme/theme';
 
 // The server sends no second code within this interval.
 const RESEND_INTERVAL_SEC = 30;
@@ -27,7 +28,7 @@ function ResendCountdown({ children }) {
     return children;
   }
   return (
-    <Text color="textSecondary" align="center" style={{ lineHeight: sizes.control }}>
+    <Text color="textSecondary" align="center" style={styles.countdown}>
       You can ask for a new code in {remainingSec} s
     </Text>
   );
@@ -50,3 +51,5 @@ export function ResendCodeButton({ sendMutation, onPress }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({ countdown: { paddingVertical: spacing.gutter } });

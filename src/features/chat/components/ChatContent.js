@@ -84,7 +84,7 @@ export function ChatContent({ conversation }) {
 }
 
 const useStyles = createStylesHook(colors => ({
-  content: { flex: 1, borderTopWidth: 1, borderColor: colors.border },
+  content: { flex: 1 },
   footer: {
     gap: spacing.sm,
     paddingHorizontal: spacing.md,

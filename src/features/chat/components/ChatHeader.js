@@ -1,24 +1,22 @@
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { AvatarStack } from '../../../components/AvatarStack';
 import { ScreenHeader } from '../../../components/ScreenHeader';
 import { Touchable } from '../../../components/Touchable';
+import { useIsNarrowScreen } from '../../../components/useIsNarrowScreen';
 import { sizes } from '../../../theme/theme';
 import { useTheme } from '../../../theme/ThemeContext';
 import { formatCount } from '../../../utils/text';
 import { useChatFormat } from '../chatText';
 import { ConversationAvatar } from './conversations/ConversationAvatar';
 
-// Below this width, a third avatar would truncate the title.
-const NARROW_WIDTH = 360;
-
 export function ChatHeader({ conversation }) {
   const navigation = useNavigation();
   const { colors } = useTheme();
   const title = useChatFormat().formatTitle(conversation);
   const { memberCount, otherMembers, sessionId } = conversation;
-  const avatarCount = useWindowDimensions().width < NARROW_WIDTH ? 2 : 3;
+  const avatarCount = useIsNarrowScreen() ? 2 : 3;
   const avatar = <ConversationAvatar conversation={conversation} size={40} />;
 
   if (sessionId) {

@@ -1,25 +1,22 @@
 import { getErrorMessage } from '../../../api/errorMessages';
 import { isNotFoundError } from '../../../api/errors';
-import { Button } from '../../../components/Button';
-import { EmptyState } from '../../../components/EmptyState';
 import { ErrorState } from '../../../components/ErrorState';
 import { Screen } from '../../../components/Screen';
 import { ScreenHeader } from '../../../components/ScreenHeader';
+import { UnavailableState } from '../../../components/UnavailableState';
 import { useConversationQuery } from '../chatQueries';
 import { ChatContent } from '../components/ChatContent';
 import { ChatHeader } from '../components/ChatHeader';
 import { ChatSkeleton } from '../components/ChatSkeleton';
 
-function ChatPlaceholder({ query, onBack }) {
+function ChatPlaceholder({ query }) {
   if (isNotFoundError(query.error)) {
     return (
-      <EmptyState
+      <UnavailableState
         icon="message-off-outline"
         title="This chat isn't available"
         message={getErrorMessage(query.error)}
-      >
-        <Button isPill variant="secondary" label="Go back" onPress={onBack} />
-      </EmptyState>
+      />
     );
   }
   return query.isError ? (
@@ -30,12 +27,12 @@ function ChatPlaceholder({ query, onBack }) {
 }
 
 /** The route takes `{sessionId}`, `{conversationId}` or, for a direct conversation, `{userId}`. */
-export function ChatScreen({ navigation, route }) {
+export function ChatScreen({ route }) {
   const query = useConversationQuery(route.params);
   if (!query.data || isNotFoundError(query.error)) {
     return (
       <Screen header={<ScreenHeader title="Chat" />}>
-        <ChatPlaceholder query={query} onBack={() => navigation.goBack()} />
+        <ChatPlaceholder query={query} />
       </Screen>
     );
   }

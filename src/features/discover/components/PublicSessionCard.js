@@ -89,7 +89,12 @@ export function PublicSessionCard({ session }) {
         </View>
         <View style={[styles.action, isMember && styles.joined]}>
           {isMember && <Icon name="check" size={18} color="success" />}
-          <Text variant="label" weight="bold" color={isMember ? 'success' : 'onPrimary'}>
+          <Text
+            variant="label"
+            hasLimitedScale
+            weight="bold"
+            color={isMember ? 'success' : 'onPrimary'}
+          >
             {isMember ? 'Joined' : 'Join'}
           </Text>
         </View>

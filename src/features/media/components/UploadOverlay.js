@@ -36,13 +36,7 @@ export function UploadOverlay({ progress = 0, isWaiting = false, hasFailed = fal
           backgroundColor={colors.control}
         />
       )}
-      <Text
-        variant="small"
-        weight="semiBold"
-        color="onColor"
-        align="center"
-        maxFontSizeMultiplier={1.3}
-      >
+      <Text variant="small" weight="semiBold" color="onColor" align="center" hasLimitedScale>
         {getUploadLabel({ progress, isWaiting, hasFailed })}
       </Text>
     </View>

@@ -15,7 +15,7 @@ export function InboxButton() {
         label={unreadCount > 0 ? `Notifications, ${unreadCount} unread` : 'Notifications'}
         onPress={() => navigation.navigate('Inbox')}
       />
-      <CountBadge count={unreadCount} style={styles.badge} />
+      <CountBadge count={unreadCount} tone="alert" style={styles.badge} />
     </View>
   );
 }

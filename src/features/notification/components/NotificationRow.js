@@ -29,7 +29,7 @@ export function NotificationRow({ notification, onPress }) {
         </Text>
       </View>
       <View style={styles.status}>
-        <Text variant="small" color="textSecondary">
+        <Text variant="small" hasLimitedScale color="textSecondary">
           {age}
         </Text>
         {!isRead && <View style={styles.unreadMark} />}

@@ -1,4 +1,5 @@
 import { ActionSheet } from '../../../components/ActionSheet';
+import { Avatar } from '../../../components/Avatar';
 import { MutationSheet } from '../../../components/MutationSheet';
 import { isolateDirection } from '../../../utils/text';
 import { isAwaitingStart, isFull, isOpen } from '../../session/sessionRules';
@@ -57,6 +58,7 @@ export function ParticipantMenu({ session, participant, sheets: { openSheet, get
   return (
     <>
       <ActionSheet
+        leading={<Avatar avatar={participant.avatar} />}
         title={participant.displayName}
         actions={[...(isGuest ? guestActions : memberActions), removeAction]}
         {...getSheetProps('menu')}

@@ -4,6 +4,7 @@ import { FlatList, StyleSheet } from 'react-native';
 import { loadNextPage } from '../../../api/pagination';
 import { ActionBar } from '../../../components/ActionBar';
 import { Avatar } from '../../../components/Avatar';
+import { Button } from '../../../components/Button';
 import { CheckMark } from '../../../components/CheckMark';
 import { EmptyState } from '../../../components/EmptyState';
 import { ErrorState } from '../../../components/ErrorState';
@@ -16,11 +17,13 @@ import { formatCount } from '../../../utils/text';
 import { toggleItem } from '../../../utils/toggleItem';
 import { useContactsQuery } from '../../profile/profileQueries';
 import { createSessionScreen } from '../../session/createSessionScreen';
+import { useSessionLink } from '../../session/useSessionLink';
 import { useInviteContactsMutation } from '../participantQueries';
 
 function ContactPicker({ session, onInvited }) {
   const contactsQuery = useContactsQuery();
   const inviteMutation = useInviteContactsMutation(session.id);
+  const { shareLink } = useSessionLink(session);
   const [userIds, setUserIds] = useState([]);
 
   function renderContact({ item: contact }) {
@@ -53,7 +56,9 @@ function ContactPicker({ session, onInvited }) {
         icon="account-multiple-outline"
         title="No contacts yet"
         message="Add people you've played with on your Profile, or share this session's link."
-      />
+      >
+        <Button isPill icon="export-variant" label="Share link" onPress={shareLink} />
+      </EmptyState>
     );
   }
   return (

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 
 import { ActionSheet } from '../../../components/ActionSheet';
+import { Avatar } from '../../../components/Avatar';
 import { IconButton } from '../../../components/IconButton';
 import { LoadMoreButton } from '../../../components/LoadMoreButton';
 import { Notice } from '../../../components/Notice';
@@ -64,6 +65,7 @@ export function ContactSection({ query }) {
         <>
           <ActionSheet
             {...getSheetProps('menu')}
+            leading={<Avatar avatar={selectedContact.avatar} />}
             title={selectedContact.displayName}
             actions={menuActions}
           />

@@ -16,11 +16,11 @@ export function OwnProfileHeader({ account, progress }) {
         <Avatar avatar={account.avatar} size={64} />
       </Touchable>
       <View style={styles.text}>
-        <Text role="heading" variant="title" numberOfLines={2}>
+        <Text hasLimitedScale role="heading" variant="title" numberOfLines={2}>
           {account.displayName}
         </Text>
         {progress && (
-          <Text variant="small" color="textSecondary">
+          <Text hasLimitedScale variant="small" color="textSecondary">
             {formatCount(progress.totalDoneCount, 'session')} played
           </Text>
         )}

@@ -13,7 +13,7 @@ export function RowButton({ label, icon, isLoading, ...touchableProps }) {
   return (
     <Touchable aria-busy={isLoading} disabled={isLoading} style={styles.button} {...touchableProps}>
       {isLoading ? <ActivityIndicator color={colors.text} /> : <Icon name={icon} size={16} />}
-      <Text variant="small" weight="semiBold" style={styles.label}>
+      <Text hasLimitedScale variant="small" weight="semiBold" style={styles.label}>
         {label}
       </Text>
     </Touchable>

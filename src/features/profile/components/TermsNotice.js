@@ -6,6 +6,7 @@ import { useWebPages } from '../../settings/useWebPages';
 function InlineLink(textProps) {
   return (
     <Text
+      hasLimitedScale
       role="link"
       variant="small"
       weight="semiBold"
@@ -19,7 +20,7 @@ function InlineLink(textProps) {
 export function TermsNotice() {
   const { openServerPage } = useWebPages();
   return (
-    <Text variant="small" color="textSecondary" align="center">
+    <Text hasLimitedScale variant="small" color="textSecondary" align="center">
       By continuing you accept the{' '}
       <InlineLink onPress={() => openServerPage('/terms')}>Terms</InlineLink> and{' '}
       <InlineLink onPress={() => openServerPage('/privacy')}>Privacy&nbsp;policy</InlineLink>.

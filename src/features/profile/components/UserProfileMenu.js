@@ -1,4 +1,5 @@
 import { ActionSheet } from '../../../components/ActionSheet';
+import { Avatar } from '../../../components/Avatar';
 import { IconButton } from '../../../components/IconButton';
 import { useSheets } from '../../../components/useSheets';
 import { BlockUserSheet } from './BlockUserSheet';
@@ -25,7 +26,12 @@ export function UserProfileMenu({ profile }) {
   return (
     <>
       <IconButton icon="dots-horizontal" label="More options" onPress={() => openSheet('menu')} />
-      <ActionSheet {...getSheetProps('menu')} title={profile.displayName} actions={actions} />
+      <ActionSheet
+        {...getSheetProps('menu')}
+        leading={<Avatar avatar={profile.avatar} />}
+        title={profile.displayName}
+        actions={actions}
+      />
       <RemoveContactSheet user={profile} {...getSheetProps('remove')} />
       <BlockUserSheet user={profile} {...getSheetProps('block')} />
       <ReportSheet target={{ type: 'profile', id: profile.id }} {...getSheetProps('report')} />

@@ -1,18 +1,16 @@
-import { useNavigation } from '@react-navigation/native';
 import { FlatList, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSelector } from 'react-redux';
 
 import { isNotFoundError } from '../../../api/errors';
 import { loadNextPage } from '../../../api/pagination';
-import { Button } from '../../../components/Button';
-import { EmptyState } from '../../../components/EmptyState';
 import { ErrorState } from '../../../components/ErrorState';
 import { LoadMoreButton } from '../../../components/LoadMoreButton';
 import { Notice } from '../../../components/Notice';
 import { Screen } from '../../../components/Screen';
 import { ScreenHeader } from '../../../components/ScreenHeader';
 import { Skeleton, SkeletonBlock } from '../../../components/Skeleton';
+import { UnavailableState } from '../../../components/UnavailableState';
 import { usePullToRefresh } from '../../../components/usePullToRefresh';
 import { radii, sizes, spacing } from '../../../theme/theme';
 import { selectUserId } from '../../auth/authSlice';
@@ -24,16 +22,13 @@ import { UserProfileMenu } from '../components/UserProfileMenu';
 import { useUserProfileQuery } from '../profileQueries';
 
 function ProfilePlaceholder({ query }) {
-  const navigation = useNavigation();
   if (isNotFoundError(query.error)) {
     return (
-      <EmptyState
+      <UnavailableState
         icon="account-off-outline"
         title="This profile isn't available"
         message="The account may have been deleted."
-      >
-        <Button isPill variant="secondary" label="Go back" onPress={() => navigation.goBack()} />
-      </EmptyState>
+      />
     );
   }
   if (query.isError) {

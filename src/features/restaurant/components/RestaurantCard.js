@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Card } from '../../../components/Card';
 import { IconTile } from '../../../components/IconTile';
 import { Text } from '../../../components/Text';
+import { useIsNarrowScreen } from '../../../components/useIsNarrowScreen';
 import { spacing } from '../../../theme/theme';
 import { joinDetails } from '../../../utils/text';
 import { useTimeFormat } from '../../../utils/useTimeFormat';
@@ -24,6 +25,7 @@ export function RestaurantCard({
   ...cardProps
 }) {
   const { formatTime } = useTimeFormat();
+  const isNarrow = useIsNarrowScreen();
   const details = joinDetails(
     option.cuisine,
     option.walkingMinutes && `${option.walkingMinutes} min walk`,
@@ -34,7 +36,7 @@ export function RestaurantCard({
       <IconTile
         icon={getCuisineIcon(option.cuisine)}
         tone={isSelected ? 'primary' : 'neutral'}
-        size={52}
+        size={isNarrow ? 40 : 52}
       />
       <View style={styles.text}>
         <Text variant="label" numberOfLines={2}>

@@ -29,7 +29,7 @@ export function RestaurantChoice({ session, option, isSelected, onPress }) {
             ringColor={isSelected ? colors.accentFill : colors.card}
             size={22}
           />
-          <Text variant="tiny" color="textSecondary">
+          <Text hasLimitedScale variant="tiny" color="textSecondary">
             {formatCount(option.voteCount, 'vote')}
           </Text>
         </View>

@@ -41,7 +41,7 @@ function HomeContent({ onEnterCode }) {
   return (
     <>
       <SessionList upcomingQuery={upcomingQuery} pastQuery={pastQuery} />
-      <NewSessionButton isPill style={styles.floatingButton} />
+      <NewSessionButton isPill hasLimitedScale style={styles.floatingButton} />
     </>
   );
 }

@@ -1,4 +1,5 @@
 import { useRef, useState } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 
 import { ActionBar } from '../../../components/ActionBar';
@@ -18,8 +19,8 @@ import { draftChanged, draftSubmitted, selectDraft } from '../sessionDraftSlice'
 import { useCreateSessionMutation } from '../sessionQueries';
 import { getSlotErrorCode, MAX_SLOT_COUNT } from '../slotRules';
 
-// Leaves room for the action bar and the first search results under the spot field.
-const KEYBOARD_CLEARANCE = 220;
+// The share of the screen's height that is kept for search results below the spot field.
+const RESULTS_HEIGHT_FRACTION = 0.25;
 
 export function PlanSessionScreen({ navigation }) {
   const dispatch = useDispatch();
@@ -28,6 +29,7 @@ export function PlanSessionScreen({ navigation }) {
   const { sport, slots, spot, maxPlayers, visibility } = draft;
   const { localNow, zoneLabel } = useSpotClock(spot);
   const mutation = useCreateSessionMutation();
+  const resultsHeight = useWindowDimensions().height * RESULTS_HEIGHT_FRACTION;
   const scrollRef = useRef(null);
   const [hasSubmitted, setHasSubmitted] = useState(false);
   const errorCodes = slots.map(slot => getSlotErrorCode(slot, { localNow, mutation }));
@@ -74,7 +76,7 @@ export function PlanSessionScreen({ navigation }) {
 
   return (
     <Screen header={<StepHeader title={sport} stepNumber={2} />}>
-      <FormScrollView ref={scrollRef} keyboardClearance={KEYBOARD_CLEARANCE}>
+      <FormScrollView ref={scrollRef} keyboardClearance={resultsHeight}>
         <SectionHeader title="Offer a few times" hint={zoneLabel} />
         <SlotEditor
           slots={slots}
@@ -101,6 +103,7 @@ export function PlanSessionScreen({ navigation }) {
         />
       </FormScrollView>
       <ActionBar
+        avoidsKeyboard={false}
         caption="Times offered"
         value={`${slots.length} of ${MAX_SLOT_COUNT}`}
         label="Create link"

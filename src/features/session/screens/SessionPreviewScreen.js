@@ -1,8 +1,9 @@
 import { useEffect, useState } from 'react';
 
 import { getErrorMessage } from '../../../api/errorMessages';
-import { isNotFoundError } from '../../../api/errors';
+import { isNotFoundError, isRetryableError } from '../../../api/errors';
 import { ActionBar } from '../../../components/ActionBar';
+import { Notice } from '../../../components/Notice';
 import { useServices } from '../../../services/ServicesContext';
 import { MergePrompt } from '../../participant/components/MergePrompt';
 import { useMergePreviewQuery } from '../../participant/participantQueries';
@@ -14,7 +15,10 @@ import { SlotList } from '../components/slots/SlotList';
 import { useJoinSessionMutation, useSessionPreviewQuery } from '../sessionQueries';
 import { getFutureSlots, isFull, isOpen } from '../sessionRules';
 
-function SessionPreview({ navigation, query, shareCode }) {
+const EXPIRED_LINK_MESSAGE =
+  'This link has expired. To keep your answers, reload the web page and tap “Open in app” again.';
+
+function SessionPreview({ navigation, query, shareCode, isMergeTokenInvalid }) {
   const session = query.data;
   const { haptics } = useServices();
   const joinMutation = useJoinSessionMutation({ sessionId: session.id, shareCode });
@@ -46,6 +50,9 @@ function SessionPreview({ navigation, query, shareCode }) {
     <SessionLayout session={session} query={query} footer={isOpen(session) && !isMember && joinBar}>
       <SpotCard session={session} />
       <ClosedSessionNotice status={session.status} />
+      {isMergeTokenInvalid && (
+        <Notice icon="link-variant-off" tone="warning" message={EXPIRED_LINK_MESSAGE} />
+      )}
       {session.status === 'voting' && (
         <SlotList
           session={session}
@@ -73,6 +80,9 @@ export function SessionPreviewScreen({ navigation, route }) {
       />
     );
   }
+  if (mergeQuery.isLoadingError && isRetryableError(mergeQuery.error)) {
+    return <SessionPlaceholder query={mergeQuery} />;
+  }
   if (mergeQuery.data && !isMergeDeclined) {
     return (
       <MergePrompt
@@ -83,5 +93,12 @@ export function SessionPreviewScreen({ navigation, route }) {
       />
     );
   }
-  return <SessionPreview navigation={navigation} query={query} shareCode={shareCode} />;
+  return (
+    <SessionPreview
+      navigation={navigation}
+      query={query}
+      shareCode={shareCode}
+      isMergeTokenInvalid={mergeQuery.isLoadingError}
+    />
+  );
 }

@@ -64,8 +64,8 @@ export function GameAct({ session }) {
 const styles = StyleSheet.create({
   act: { gap: 14, padding: 22 },
   sport: { marginTop: spacing.md },
-  dateAndTime: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 48, rowGap: 14 },
-  field: { flexShrink: 1, gap: 2 },
+  dateAndTime: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.gutter, rowGap: 14 },
+  field: { flexGrow: 1, flexShrink: 1, gap: 2 },
   players: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   names: { flex: 1 },
 });

@@ -4,7 +4,7 @@ import Svg, { Line } from 'react-native-svg';
 import { radii } from '../../../theme/theme';
 import { createStylesHook, useTheme } from '../../../theme/ThemeContext';
 import { GameAct } from './GameAct';
-import { TableAct } from './TableAct';
+import { RestaurantAct } from './RestaurantAct';
 
 const NOTCH_SIZE = 28;
 
@@ -30,7 +30,7 @@ export function Ticket({ session }) {
         </Svg>
         <View style={styles.notch} />
       </View>
-      <TableAct session={session} />
+      <RestaurantAct session={session} />
     </View>
   );
 }

@@ -3,11 +3,11 @@ import { ScrollView, View } from 'react-native';
 
 import { Button } from '../../../components/Button';
 import { ButtonRow } from '../../../components/ButtonRow';
-import { EmptyState } from '../../../components/EmptyState';
 import { Notice } from '../../../components/Notice';
 import { Screen } from '../../../components/Screen';
 import { ScreenFooter } from '../../../components/ScreenFooter';
 import { ScreenHeader } from '../../../components/ScreenHeader';
+import { UnavailableState } from '../../../components/UnavailableState';
 import { spacing } from '../../../theme/theme';
 import { createStylesHook } from '../../../theme/ThemeContext';
 import { createSessionScreen } from '../../session/createSessionScreen';
@@ -26,7 +26,7 @@ function TicketContent({ session }) {
     const message = isOpen(session)
       ? 'It appears here once a time is locked.'
       : 'This session was cancelled.';
-    return <EmptyState icon="ticket-outline" title="No ticket" message={message} />;
+    return <UnavailableState icon="ticket-outline" title="No ticket" message={message} />;
   }
   return (
     <>

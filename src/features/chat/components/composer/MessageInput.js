@@ -1,6 +1,6 @@
 import { TextInput } from 'react-native';
 
-import { fonts, sizes, spacing, typography } from '../../../../theme/theme';
+import { fonts, maxFontScales, sizes, spacing, typography } from '../../../../theme/theme';
 import { createStylesHook, useTheme } from '../../../../theme/ThemeContext';
 
 const MAX_HEIGHT = 128;
@@ -16,7 +16,7 @@ export function MessageInput({ value, onChangeText }) {
       placeholder="Message"
       placeholderTextColor={colors.textSecondary}
       keyboardAppearance={isDark ? 'dark' : 'light'}
-      maxFontSizeMultiplier={1.3}
+      maxFontSizeMultiplier={maxFontScales.limited}
       style={[styles.input, !value && styles.empty]}
       value={value}
       onChangeText={onChangeText}

@@ -39,12 +39,12 @@ export function RecordingBar({ recorder }) {
           size={18}
           color={isStopped ? 'accent' : 'error'}
         />
-        <Text role="timer" variant="label" maxFontSizeMultiplier={1.3} style={styles.time}>
+        <Text role="timer" variant="label" hasLimitedScale style={styles.time}>
           {formatMediaTime(recorder.elapsedSec)}
         </Text>
         <View style={styles.hint}>
           {isHeld && <Icon name="chevron-left" color="textSecondary" />}
-          <Text color="textSecondary" numberOfLines={1} maxFontSizeMultiplier={1.3}>
+          <Text color="textSecondary" numberOfLines={1} hasLimitedScale>
             {getHint(recorder)}
           </Text>
         </View>

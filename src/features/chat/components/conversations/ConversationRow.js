@@ -55,7 +55,7 @@ export function ConversationRow({ conversation, onPress, onLongPress }) {
           <Text variant="label" numberOfLines={1} style={styles.text}>
             {title}
           </Text>
-          <Text variant="small" color="textSecondary">
+          <Text variant="small" color="textSecondary" hasLimitedScale>
             {time}
           </Text>
         </View>
@@ -70,7 +70,7 @@ export function ConversationRow({ conversation, onPress, onLongPress }) {
             {preview}
           </Text>
           {isMuted && <Icon name="bell-off-outline" size={16} color="textSecondary" />}
-          <CountBadge count={unreadCount} isMuted={isMuted} />
+          <CountBadge count={unreadCount} tone={isMuted ? 'muted' : 'primary'} />
         </View>
       </View>
     </Touchable>

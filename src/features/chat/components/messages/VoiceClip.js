@@ -45,7 +45,7 @@ export function VoiceClip({ message, color, style, ...touchableProps }) {
           />
         ))}
       </View>
-      <Text variant="small" color={color} maxFontSizeMultiplier={1.3} style={styles.time}>
+      <Text variant="small" color={color} hasLimitedScale style={styles.time}>
         {formatMediaTime(positionSec ?? message.durationSec)}
       </Text>
     </Touchable>

@@ -19,7 +19,7 @@ function TileBadge({ icon, iconColor = 'onColor', text }) {
   return (
     <View style={styles.badge}>
       <Icon name={icon} size={12} color={iconColor} />
-      <Text variant="tiny" weight="bold" color="onColor" maxFontSizeMultiplier={1.3}>
+      <Text variant="tiny" weight="bold" color="onColor" hasLimitedScale>
         {text}
       </Text>
     </View>

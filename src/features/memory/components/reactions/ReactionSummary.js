@@ -20,7 +20,7 @@ function CountButton({ label, onPress, children }) {
   return (
     <Touchable aria-label={label} style={styles.countButton} onPress={onPress}>
       {children}
-      <Text weight="semiBold" color="onColor" maxFontSizeMultiplier={1.3}>
+      <Text weight="semiBold" color="onColor" hasLimitedScale>
         {label}
       </Text>
     </Touchable>

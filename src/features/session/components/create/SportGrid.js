@@ -28,7 +28,7 @@ export function SportGrid({ sports, selectedName, onSelect }) {
                 <Icon name={icon} size={32} color="onColor" />
                 {isSelected && <CheckMark isChecked />}
               </View>
-              <Text variant="heading" color="onColor" maxFontSizeMultiplier={1.3}>
+              <Text variant="heading" color="onColor" hasLimitedScale>
                 {name}
               </Text>
             </SportSurface>

@@ -47,7 +47,13 @@ export function SessionHeading({ session }) {
 }
 
 const styles = StyleSheet.create({
-  heading: { gap: 2 },
-  titleRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.md },
+  heading: { gap: spacing.xs },
+  titleRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.md,
+    rowGap: spacing.xs,
+  },
   title: { flexShrink: 1 },
 });

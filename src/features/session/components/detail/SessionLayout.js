@@ -53,7 +53,7 @@ export function SessionLayout({ session, query, topBarButtons, footer, children 
           onPress={() => navigation.goBack()}
         />
         <Animated.View aria-hidden style={[styles.topBarTitle, titleStyle]}>
-          <Text variant="heading" color="onColor" numberOfLines={1}>
+          <Text variant="heading" hasLimitedScale color="onColor" numberOfLines={1}>
             {session.sport}
           </Text>
         </Animated.View>

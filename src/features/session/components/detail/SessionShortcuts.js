@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { Icon } from '../../../../components/Icon';
 import { Text } from '../../../../components/Text';
 import { Touchable } from '../../../../components/Touchable';
+import { useIsNarrowScreen } from '../../../../components/useIsNarrowScreen';
 import { radii, sizes, spacing } from '../../../../theme/theme';
 import { createStylesHook } from '../../../../theme/ThemeContext';
 import { hasTicket } from '../../sessionRules';
@@ -11,6 +12,7 @@ import { hasTicket } from '../../sessionRules';
 export function SessionShortcuts({ session }) {
   const styles = useStyles();
   const navigation = useNavigation();
+  const isNarrow = useIsNarrowScreen();
   const shortcuts = [
     { label: 'Chat', icon: 'message-text-outline', routeName: 'Chat' },
     { label: 'Memories', icon: 'image-multiple-outline', routeName: 'Memories' },
@@ -29,7 +31,9 @@ export function SessionShortcuts({ session }) {
           onPress={() => navigation.navigate(routeName, { sessionId: session.id })}
         >
           <Icon name={icon} size={18} />
-          <Text weight="semiBold">{label}</Text>
+          <Text variant={isNarrow ? 'small' : 'body'} weight="semiBold">
+            {label}
+          </Text>
         </Touchable>
       ))}
     </View>
@@ -45,7 +49,7 @@ const useStyles = createStylesHook(colors => ({
     justifyContent: 'center',
     gap: 6,
     minHeight: sizes.touchTarget,
-    paddingHorizontal: spacing.sm,
+    paddingHorizontal: spacing.xs,
     borderRadius: radii.control,
     backgroundColor: colors.inset,
   },

@@ -7,13 +7,13 @@ import { formatDay } from '../../../../utils/wallTime';
 export function DateLabel({ day, color }) {
   return (
     <View style={styles.column}>
-      <Text variant="caption" color={color ?? 'textSecondary'} maxFontSizeMultiplier={1.3}>
+      <Text variant="caption" color={color ?? 'textSecondary'} hasLimitedScale>
         {formatDay(day, 'EEE')}
       </Text>
       <Text variant="title" color={color} style={styles.dayNumber}>
         {formatDay(day, 'd')}
       </Text>
-      <Text variant="tiny" color={color ?? 'textSecondary'} maxFontSizeMultiplier={1.3}>
+      <Text variant="tiny" color={color ?? 'textSecondary'} hasLimitedScale>
         {formatDay(day, 'MMM')}
       </Text>
     </View>

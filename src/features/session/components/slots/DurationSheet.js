@@ -1,10 +1,7 @@
-import { StyleSheet, View } from 'react-native';
-
 import { BottomSheet } from '../../../../components/BottomSheet';
-import { Chip } from '../../../../components/Chip';
 import { SheetContent } from '../../../../components/SheetContent';
-import { spacing } from '../../../../theme/theme';
 import { formatDuration } from '../../../../utils/wallTime';
+import { OptionCell, OptionGrid } from './OptionGrid';
 
 const DURATIONS_MIN = [15, 30, 45, 60, 75, 90, 105, 120, 150, 180, 240, 300];
 
@@ -12,21 +9,18 @@ export function DurationSheet({ isVisible, durationMin, onSelect, onClose }) {
   return (
     <BottomSheet isVisible={isVisible} onClose={onClose}>
       <SheetContent title="How long will you play?">
-        <View role="radiogroup" aria-label="Length" style={styles.options}>
+        <OptionGrid role="radiogroup" aria-label="Length">
           {DURATIONS_MIN.map(option => (
-            <Chip
+            <OptionCell
               key={option}
+              role="radio"
               label={formatDuration(option)}
               isSelected={option === durationMin}
               onPress={() => onSelect(option)}
             />
           ))}
-        </View>
+        </OptionGrid>
       </SheetContent>
     </BottomSheet>
   );
 }
-
-const styles = StyleSheet.create({
-  options: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
-});

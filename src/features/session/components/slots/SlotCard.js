@@ -4,6 +4,7 @@ import { AvatarStack } from '../../../../components/AvatarStack';
 import { Card } from '../../../../components/Card';
 import { CheckMark } from '../../../../components/CheckMark';
 import { Text } from '../../../../components/Text';
+import { useIsNarrowScreen } from '../../../../components/useIsNarrowScreen';
 import { spacing } from '../../../../theme/theme';
 import { useTheme } from '../../../../theme/ThemeContext';
 import { formatCount, formatNames, joinDetails } from '../../../../utils/text';
@@ -17,7 +18,9 @@ function formatVoteCount(voteCount, maxPlayers) {
   if (voteCount === 0) {
     return 'No votes yet';
   }
-  return maxPlayers ? `${voteCount} of ${maxPlayers}` : formatCount(voteCount, 'vote');
+  return maxPlayers && voteCount <= maxPlayers
+    ? `${voteCount} of ${maxPlayers}`
+    : formatCount(voteCount, 'vote');
 }
 
 export function SlotCard({
@@ -29,6 +32,7 @@ export function SlotCard({
   onPress,
 }) {
   const { colors } = useTheme();
+  const isNarrow = useIsNarrowScreen();
   const timeRange = useTimeFormat().formatTimeRange(slot);
   const voters = getVoters(session, slot);
   const voterNames =
@@ -56,6 +60,7 @@ export function SlotCard({
           <AvatarStack
             avatars={voters.map(voter => voter.avatar)}
             ringColor={isSelected ? colors.accentFill : colors.card}
+            maxCount={isNarrow ? 2 : 4}
             size={22}
           />
         </View>

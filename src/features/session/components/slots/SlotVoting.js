@@ -1,3 +1,4 @@
+import { toggleItem } from '../../../../utils/toggleItem';
 import { getFutureSlots } from '../../sessionRules';
 import { useOptimisticVotes } from '../../useOptimisticVotes';
 import { SlotList } from './SlotList';
@@ -8,10 +9,7 @@ export function SlotVoting({ session }) {
     choices: getFutureSlots(session),
     entryType: 'slotVotes',
   });
-  const toggleVote = slotId =>
-    setVotes(
-      votedIds.includes(slotId) ? votedIds.filter(id => id !== slotId) : [...votedIds, slotId],
-    );
+  const toggleVote = slotId => setVotes(toggleItem(votedIds, slotId));
 
   return <SlotList session={session} slots={choices} votedIds={votedIds} onToggle={toggleVote} />;
 }

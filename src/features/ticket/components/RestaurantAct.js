@@ -10,7 +10,7 @@ import { getLockedSlot, getPlayers, getRestaurant } from '../../session/sessionR
 import { ActHeader } from './ActHeader';
 
 /** The ticket's lower part. When Act 2 is skipped, only the brand line remains. */
-export function TableAct({ session }) {
+export function RestaurantAct({ session }) {
   const styles = useStyles();
   const mealTime = useTimeFormat().formatTime(getLockedSlot(session).localEnd);
   const restaurant = getRestaurant(session);
