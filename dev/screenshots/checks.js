@@ -1,13 +1,30 @@
 import axe from 'axe-core';
 
-const AXE_OPTIONS = { runOnly: ['color-contrast'], resultTypes: ['violations'], preload: false };
+const AXE_OPTIONS = {
+  runOnly: ['color-contrast'],
+  resultTypes: ['violations'],
+  preload: false,
+  // axe accepts 3:1 for large text by default.
+  checks: {
+    'color-contrast': {
+      options: { contrastRatio: { normal: { expected: 4.5 }, large: { expected: 4.5 } } },
+    },
+  },
+};
+// axe skips text above a drawing, and text below a navigator's transparent layers.
+const MEASUREMENT_STYLE = `
+  svg, [aria-hidden=true]:has([role=button]) { visibility: hidden; }
+  div { z-index: auto !important; }
+`;
 
 export async function findContrastProblems(app) {
   // Loading axe takes longer than running it, so each page loads it once.
   if (await app.evaluate(() => !window.axe)) {
     await app.evaluate(axe.source);
   }
+  const styleElement = await app.addStyleTag({ content: MEASUREMENT_STYLE });
   const { violations } = await app.evaluate(options => window.axe.run(options), AXE_OPTIONS);
+  await styleElement.evaluate(element => element.remove());
   return violations
     .flatMap(violation => violation.nodes)
     .map(node => `${node.any[0].message}: ${node.html}`);

@@ -54,5 +54,5 @@ const useStyles = createStylesHook(colors => ({
     ...shadows.floating,
   },
   summary: { flex: 1 },
-  button: { minWidth: 88, maxWidth: '62%' },
+  button: { minWidth: 88, maxWidth: '66%' },
 }));

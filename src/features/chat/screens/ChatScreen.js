@@ -2,8 +2,11 @@ import { getErrorMessage } from '../../../api/errorMessages';
 import { isNotFoundError } from '../../../api/errors';
 import { ErrorState } from '../../../components/ErrorState';
 import { Screen } from '../../../components/Screen';
+import { ScreenFooter } from '../../../components/ScreenFooter';
 import { ScreenHeader } from '../../../components/ScreenHeader';
+import { SkeletonBlock } from '../../../components/Skeleton';
 import { UnavailableState } from '../../../components/UnavailableState';
+import { radii, sizes } from '../../../theme/theme';
 import { useConversationQuery } from '../chatQueries';
 import { ChatContent } from '../components/ChatContent';
 import { ChatHeader } from '../components/ChatHeader';
@@ -22,7 +25,12 @@ function ChatPlaceholder({ query }) {
   return query.isError ? (
     <ErrorState title="We couldn't load the chat" query={query} />
   ) : (
-    <ChatSkeleton />
+    <>
+      <ChatSkeleton />
+      <ScreenFooter>
+        <SkeletonBlock height={sizes.touchTarget} radius={radii.full} />
+      </ScreenFooter>
+    </>
   );
 }
 

@@ -41,7 +41,7 @@ function Banner({ session }) {
         {distanceMeters !== null && (
           <View style={styles.distance}>
             <Icon name="map-marker" size={14} color="onColor" />
-            <Text variant="small" weight="semiBold" color="onColor">
+            <Text hasLimitedScale variant="small" weight="semiBold" color="onColor">
               {formatDistance(distanceMeters)}
             </Text>
           </View>
@@ -72,7 +72,7 @@ export function PublicSessionCard({ session }) {
       <Banner session={session} />
       <View style={styles.footer}>
         <View style={styles.details}>
-          <Text weight="semiBold" numberOfLines={2}>
+          <Text weight="semiBold" numberOfLines={2} hasLimitedScale>
             {session.spotName}
           </Text>
           <View style={styles.players}>

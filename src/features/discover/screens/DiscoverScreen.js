@@ -77,5 +77,5 @@ export function DiscoverScreen() {
 
 const styles = StyleSheet.create({
   filters: { gap: spacing.sm, paddingHorizontal: spacing.gutter, paddingBottom: spacing.sm },
-  list: { flexGrow: 1, gap: spacing.md, paddingHorizontal: spacing.gutter },
+  list: { flexGrow: 1, gap: spacing.md, padding: spacing.gutter, paddingTop: 0 },
 });

@@ -86,7 +86,7 @@ const useStyles = createStylesHook(colors => ({
   },
   disc: { width: 60, height: 60, borderRadius: radii.full },
   photo: { backgroundColor: colors.onColor },
-  video: { backgroundColor: colors.error },
+  video: { backgroundColor: colors.alert },
   stopSquare: { width: 30, height: 30, borderRadius: spacing.sm },
   modes: {
     flexDirection: 'row',

@@ -17,6 +17,7 @@ import {
   getPlayers,
   getViewer,
   getWaitlist,
+  isAttending,
   isFull,
 } from '../../session/sessionRules';
 import { useAttendanceMutation } from '../participantQueries';
@@ -42,7 +43,6 @@ export function AttendanceCard({ session }) {
   const withdrawalMutation = useAttendanceMutation(session.id);
   const viewer = getViewer(session);
   const { title, icon, tone } = describeAttendance(viewer);
-  const isAttending = ['confirmed', 'waitlisted'].includes(viewer.attendance);
   const waitingCount = getWaitlist(session).length;
   const getAnswerProps = attending => ({
     isLoading: answerMutation.isPending && answerMutation.variables === attending,
@@ -50,7 +50,7 @@ export function AttendanceCard({ session }) {
   });
 
   return (
-    <Card style={[styles.card, isAttending && styles.compactCard]}>
+    <Card style={[styles.card, isAttending(viewer) && styles.compactCard]}>
       <View style={styles.row}>
         <View style={styles.summary}>
           <ListRow
@@ -63,9 +63,11 @@ export function AttendanceCard({ session }) {
             onPress={() => navigation.navigate('Participants', { sessionId: session.id })}
           />
         </View>
-        {isAttending && <TextButton label="Drop out" onPress={() => openSheet('withdraw')} />}
+        {isAttending(viewer) && (
+          <TextButton label="Drop out" onPress={() => openSheet('withdraw')} />
+        )}
       </View>
-      {!isAttending && (
+      {!isAttending(viewer) && (
         <ButtonRow>
           {viewer.attendance === 'unanswered' && (
             <Button variant="secondary" label="I can't make it" {...getAnswerProps(false)} />

@@ -2,7 +2,7 @@ import { ActionSheet } from '../../../components/ActionSheet';
 import { Avatar } from '../../../components/Avatar';
 import { MutationSheet } from '../../../components/MutationSheet';
 import { isolateDirection } from '../../../utils/text';
-import { isAwaitingStart, isFull, isOpen } from '../../session/sessionRules';
+import { isAttending, isAwaitingStart, isFull, isOpen } from '../../session/sessionRules';
 import {
   useGuestAttendanceMutation,
   useRemoveParticipantMutation,
@@ -19,7 +19,6 @@ export function ParticipantMenu({ session, participant, sheets: { openSheet, get
   const removeMutation = useRemoveParticipantMutation(session.id);
   const name = isolateDirection(participant.displayName);
   const isGuest = participant.role === 'guest';
-  const isAttending = ['confirmed', 'waitlisted'].includes(participant.attendance);
 
   const guestActions = [
     session.status === 'voting' && {
@@ -28,7 +27,7 @@ export function ParticipantMenu({ session, participant, sheets: { openSheet, get
       onPress: () => openSheet('votes'),
     },
     isAwaitingStart(session) &&
-      !isAttending && {
+      !isAttending(participant) && {
         label: isFull(session) ? 'Add to the waitlist' : "They're playing",
         icon: 'check',
         onPress: () => attendanceMutation.mutate(true),
@@ -37,7 +36,8 @@ export function ParticipantMenu({ session, participant, sheets: { openSheet, get
       participant.attendance !== 'declined' && {
         label: "They can't make it",
         icon: 'close',
-        onPress: () => (isAttending ? openSheet('withdraw') : attendanceMutation.mutate(false)),
+        onPress: () =>
+          isAttending(participant) ? openSheet('withdraw') : attendanceMutation.mutate(false),
       },
     { label: 'Send their personal link', icon: 'link-variant', onPress: linkMutation.mutate },
   ];

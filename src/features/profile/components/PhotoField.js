@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { View } from 'react-native';
 
 import { getErrorMessage } from '../../../api/errorMessages';
@@ -9,6 +8,7 @@ import { RemoteImage } from '../../../components/RemoteImage';
 import { Text } from '../../../components/Text';
 import { TextButton } from '../../../components/TextButton';
 import { Touchable } from '../../../components/Touchable';
+import { useSheets } from '../../../components/useSheets';
 import { radii, spacing } from '../../../theme/theme';
 import { createStylesHook } from '../../../theme/ThemeContext';
 import { MediaSourceSheet } from '../../media/components/MediaSourceSheet';
@@ -17,7 +17,7 @@ import { UploadOverlay } from '../../media/components/UploadOverlay';
 /** `photo` comes from `useProfileForm`. */
 export function PhotoField({ photo }) {
   const styles = useStyles();
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const { openSheet, getSheetProps } = useSheets();
   const { upload, url } = photo;
   const label = url ? 'Change photo' : 'Add a photo (optional)';
   const removeAction = {
@@ -29,7 +29,7 @@ export function PhotoField({ photo }) {
 
   return (
     <View style={styles.field}>
-      <Touchable style={styles.field} onPress={() => setIsSheetOpen(true)}>
+      <Touchable style={styles.field} onPress={() => openSheet('source')}>
         <View style={styles.circle}>
           {url ? (
             <RemoteImage url={url} />
@@ -58,11 +58,10 @@ export function PhotoField({ photo }) {
         </View>
       )}
       <MediaSourceSheet
-        isVisible={isSheetOpen}
+        {...getSheetProps('source')}
         title="Profile photo"
         extraActions={url ? [removeAction] : []}
         onSelect={file => upload.mutate(file)}
-        onClose={() => setIsSheetOpen(false)}
       />
     </View>
   );

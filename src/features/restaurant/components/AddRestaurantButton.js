@@ -1,5 +1,4 @@
 import { yupResolver } from '@hookform/resolvers/yup';
-import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { object, string } from 'yup';
 
@@ -8,6 +7,7 @@ import { BottomSheet } from '../../../components/BottomSheet';
 import { Button } from '../../../components/Button';
 import { FormTextField } from '../../../components/FormTextField';
 import { SheetContent } from '../../../components/SheetContent';
+import { useSheets } from '../../../components/useSheets';
 import { useAddRestaurantMutation } from '../restaurantQueries';
 
 const restaurantSchema = object({ name: string().trim().required("Enter the restaurant's name.") });
@@ -53,17 +53,16 @@ function RestaurantForm({ sessionId, onAdded }) {
 }
 
 export function AddRestaurantButton({ sessionId }) {
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const closeSheet = () => setIsSheetOpen(false);
+  const { openSheet, closeSheet, getSheetProps } = useSheets();
   return (
     <>
       <Button
         variant="secondary"
         icon="plus"
         label="Add a restaurant"
-        onPress={() => setIsSheetOpen(true)}
+        onPress={() => openSheet('form')}
       />
-      <BottomSheet isVisible={isSheetOpen} onClose={closeSheet}>
+      <BottomSheet {...getSheetProps('form')}>
         <RestaurantForm sessionId={sessionId} onAdded={closeSheet} />
       </BottomSheet>
     </>

@@ -4,6 +4,7 @@ import { getErrorMessage } from '../../../api/errorMessages';
 import { BottomSheet } from '../../../components/BottomSheet';
 import { Button } from '../../../components/Button';
 import { SheetContent } from '../../../components/SheetContent';
+import { useSheets } from '../../../components/useSheets';
 import { formatCount } from '../../../utils/text';
 import { WeeklyGoalField } from '../../profile/components/WeeklyGoalField';
 import { useUpdateAccountMutation } from '../../profile/profileQueries';
@@ -31,17 +32,16 @@ function WeeklyGoalForm({ savedGoal, onSaved }) {
 }
 
 export function WeeklyGoalRow({ weeklyGoal }) {
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const closeSheet = () => setIsSheetOpen(false);
+  const { openSheet, closeSheet, getSheetProps } = useSheets();
   return (
     <>
       <SettingsRow
         icon="target"
         title="Weekly goal"
         subtitle={`${formatCount(weeklyGoal, 'session')} a week`}
-        onPress={() => setIsSheetOpen(true)}
+        onPress={() => openSheet('form')}
       />
-      <BottomSheet isVisible={isSheetOpen} onClose={closeSheet}>
+      <BottomSheet {...getSheetProps('form')}>
         <WeeklyGoalForm savedGoal={weeklyGoal} onSaved={closeSheet} />
       </BottomSheet>
     </>

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useDispatch } from 'react-redux';
 
@@ -9,6 +8,7 @@ import { ButtonRow } from '../../../../components/ButtonRow';
 import { SheetContent } from '../../../../components/SheetContent';
 import { Touchable } from '../../../../components/Touchable';
 import { useActionAfterClose } from '../../../../components/useActionAfterClose';
+import { useSheets } from '../../../../components/useSheets';
 import { entryQueued, entryRemoved } from '../../../../services/queueSlice';
 import { MediaImage } from '../../../media/components/MediaImage';
 import { getUploadLabel, UploadOverlay } from '../../../media/components/UploadOverlay';
@@ -18,8 +18,7 @@ import { useUploadState } from '../../../media/queuedUploads';
 export function UploadTile({ entry }) {
   const dispatch = useDispatch();
   const uploadState = useUploadState(entry);
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const closeSheet = () => setIsSheetOpen(false);
+  const { openSheet, closeSheet, getSheetProps } = useSheets();
   const { closeThenRun, handleHidden } = useActionAfterClose(closeSheet);
   const discardUpload = () => closeThenRun(() => dispatch(entryRemoved(entry.id)));
   const retryUpload = () => closeThenRun(() => dispatch(entryQueued(entry)));
@@ -31,13 +30,13 @@ export function UploadTile({ entry }) {
       <Touchable
         aria-label={`Your ${file.type}, ${getUploadLabel(uploadState)}`}
         style={styles.fill}
-        onPress={() => setIsSheetOpen(true)}
+        onPress={() => openSheet('options')}
       >
         <MediaImage url={file.type === 'photo' ? file.uri : null} style={styles.fill}>
           <UploadOverlay {...uploadState} />
         </MediaImage>
       </Touchable>
-      <BottomSheet isVisible={isSheetOpen} onClose={closeSheet} onHidden={handleHidden}>
+      <BottomSheet {...getSheetProps('options')} onHidden={handleHidden}>
         <SheetContent
           title={hasFailed ? `Your ${file.type} wasn't added` : `Discard this ${file.type}?`}
           subtitle={hasFailed ? getCodeMessage(entry.errorCode) : "It hasn't been uploaded yet."}

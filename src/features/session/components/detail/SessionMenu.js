@@ -2,9 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 
 import { ActionSheet } from '../../../../components/ActionSheet';
 import { IconButton } from '../../../../components/IconButton';
-import { SportTile } from '../../../../components/SportTile';
 import { useSheets } from '../../../../components/useSheets';
-import { sizes } from '../../../../theme/theme';
 import { ReportSheet } from '../../../profile/components/ReportSheet';
 import { isOpen, isOrganiser } from '../../sessionRules';
 import { useSessionLink } from '../../useSessionLink';
@@ -52,12 +50,7 @@ export function SessionMenu({ session }) {
         label="More"
         onPress={() => openSheet('menu')}
       />
-      <ActionSheet
-        leading={<SportTile sport={session.sport} width={sizes.touchTarget} />}
-        title={session.sport}
-        actions={actions}
-        {...getSheetProps('menu')}
-      />
+      <ActionSheet title={session.sport} actions={actions} {...getSheetProps('menu')} />
       <OrganiserSheets session={session} getSheetProps={getSheetProps} />
       <ReportSheet target={{ type: 'session', id: session.id }} {...getSheetProps('report')} />
       <LeaveSessionSheet session={session} {...getSheetProps('leave')} />

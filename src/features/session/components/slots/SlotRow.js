@@ -55,7 +55,7 @@ const useStyles = createStylesHook(colors => ({
     backgroundColor: colors.inset,
   },
   row: { flexDirection: 'row', alignItems: 'center' },
-  text: { flex: 1, paddingVertical: spacing.sm },
+  text: { flex: 1, paddingRight: spacing.sm, paddingVertical: spacing.sm },
   duration: {
     flexDirection: 'row',
     alignItems: 'center',
