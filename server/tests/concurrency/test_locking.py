@@ -13,7 +13,7 @@ def run_in_order(organiser, member, session):
     return partial(run_behind_row_lock, SportSession, session["id"])
 
 
-def test_vote_just_before_the_lock_gets_a_place(run_in_order, organiser, member, session):
+def test_vote_just_before_the_lock_is_confirmed(run_in_order, organiser, member, session):
     run_in_order(lambda: member.set_slot_votes(session, [0]), lambda: organiser.lock_slot(session))
 
     assert organiser.get_attendance(session) == {"Léa": "confirmed", "Noor": "confirmed"}

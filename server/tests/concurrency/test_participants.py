@@ -32,7 +32,7 @@ def test_two_withdrawals_promote_two_different_players(app, organiser, session):
     }
 
 
-def test_last_place_goes_to_the_first_of_two_players(app, organiser, session):
+def test_last_vacancy_goes_to_the_first_of_two_players(app, organiser, session):
     organiser.vote_and_lock(session)
     joins = [partial(create_user(app, name).join_session, session) for name in ["Ana", "Ben"]]
 

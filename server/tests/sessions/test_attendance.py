@@ -1,6 +1,6 @@
 import pytest
 
-from tests.support.clients import create_user, get_error
+from tests.support.clients import build_slots, create_user, get_error
 
 
 def add_voters(app, session, names):
@@ -34,7 +34,7 @@ def get_waitlist(user, session):
     return {item["waitlistPosition"]: item["displayName"] for item in waitlist}
 
 
-def test_lock_assigns_places_in_vote_order(organiser, session, voters):
+def test_lock_assigns_attendance_in_vote_order(organiser, session, voters):
     assert list_confirmed(organiser, session) == ["Ana", "Ben"]
     assert get_waitlist(organiser, session) == {1: "Cam", 2: "Dee"}
 
@@ -140,3 +140,30 @@ def test_full_slot_notifies_the_organiser_once(organiser, voters, push_sender):
     [message] = push_sender.list_messages(organiser, "slot_full")
 
     assert message.body == "2 can make Thu 8 Jul, 19:00 at Riverside Club"
+
+
+def test_added_slot_asks_those_who_declined_again(organiser, member, session):
+    member.set_attendance(session, False)
+
+    organiser.post(
+        f"/sessions/{session['id']}/slots", json={"slots": build_slots("2027-07-10T10:00:00")}
+    )
+
+    assert member.get_attendance(session)["Noor"] == "unanswered"
+
+
+def test_nobody_is_promoted_after_the_start(organiser, session, voters, clock):
+    clock.move_to("2027-07-08T17:10Z")
+
+    organiser.remove_participant(session, "Ana")
+
+    assert list_confirmed(organiser, session) == ["Ben"]
+
+
+def test_raised_limit_is_announced_when_it_is_reached(app, organiser, session, push_sender):
+    add_voters(app, session, ["Ana", "Ben"])
+    organiser.update_settings(session, maxPlayers=3)
+
+    add_voters(app, session, ["Cam"])
+
+    assert push_sender.list_messages(organiser, "slot_full")[-1].body.startswith("3 can make")

@@ -1,9 +1,12 @@
 import re
 from datetime import timedelta
+from uuid import UUID
 
 import pytest
 
 from tests.support.clients import get_error
+from thirdhalf.sessions.guest_merging import create_merge_token
+from thirdhalf.sessions.tasks import complete_ended_sessions
 
 
 @pytest.fixture
@@ -39,7 +42,7 @@ def test_second_merge_changes_nothing(member, merge_body):
     assert second_result | {"revision": None} == first_result | {"revision": None}
 
 
-def test_new_member_inherits_the_place_of_the_guest(
+def test_new_member_inherits_the_attendance_of_the_guest(
     organiser, member, stranger, session, merge_body
 ):
     member.set_slot_votes(session, [0])
@@ -54,7 +57,7 @@ def test_new_member_inherits_the_place_of_the_guest(
     }
 
 
-def test_merging_two_confirmed_players_frees_a_place(organiser, member, session, merge_body):
+def test_merging_two_confirmed_players_creates_a_vacancy(organiser, member, session, merge_body):
     member.set_slot_votes(session, [0])
     organiser.vote_and_lock(session)
 
@@ -79,3 +82,15 @@ def test_removed_member_cannot_return_through_a_guest(organiser, member, session
     organiser.remove_participant(session, "Noor")
 
     assert get_error(member.post("/guest-merges", json=merge_body)) == (403, "member_removed")
+
+
+def test_guest_can_merge_after_the_game(organiser, stranger, session, merge_body, clock):
+    organiser.vote_and_lock(session)
+    clock.move_to("2027-07-08T19:00Z")
+    complete_ended_sessions()
+    sam_id = UUID(organiser.get_participants(session)["Sam"]["id"])
+    merge_token = create_merge_token(session_id=UUID(session["id"]), guest_id=sam_id)
+
+    stranger.post("/guest-merges", json={"mergeToken": merge_token})
+
+    assert organiser.get_attendance(session) == {"Léa": "confirmed", "Tom": "confirmed"}

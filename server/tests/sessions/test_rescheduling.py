@@ -105,4 +105,22 @@ def test_second_lock_does_not_reconfirm_a_withdrawal(organiser, member, session)
 
     organiser.lock_slot(session)
 
-    assert organiser.get_attendance(session) == {"Léa": "confirmed", "Noor": "unanswered"}
+    assert organiser.get_attendance(session) == {"Léa": "confirmed", "Noor": "declined"}
+
+
+def test_second_lock_keeps_a_player_who_confirmed_after_the_first(
+    organiser, member, locked_session
+):
+    member.set_attendance(locked_session, True)
+    reopen_voting(organiser, locked_session)
+
+    organiser.lock_slot(locked_session)
+
+    assert organiser.get_attendance(locked_session)["Noor"] == "confirmed"
+
+
+def test_new_spot_notification_repeats_the_time(organiser, member, locked_session, push_sender):
+    organiser.update_settings(locked_session, spotName="North Park", spotLat=SPOT_LAT + 0.01)
+
+    [message] = push_sender.list_messages(member, "rescheduled")
+    assert message.body == "It's now Thu 8 Jul, 19:00 at North Park"

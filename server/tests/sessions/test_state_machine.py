@@ -89,7 +89,7 @@ class SessionMachine(RuleBasedStateMachine):
         assert self.count_participants("confirmed") <= MAX_PLAYERS
 
     @invariant()
-    def check_nobody_waits_for_a_free_place(self):
+    def check_nobody_waits_while_there_is_a_vacancy(self):
         if self.count_participants("waitlisted") and self.session["status"] != "cancelled":
             assert self.count_participants("confirmed") == MAX_PLAYERS
 

@@ -1,7 +1,11 @@
 import pytest
 
 from tests.support.clients import get_error
-from thirdhalf.sessions.tasks import cancel_expired_sessions, complete_ended_sessions
+from thirdhalf.sessions.tasks import (
+    cancel_expired_sessions,
+    complete_ended_sessions,
+    request_new_slots,
+)
 
 
 @pytest.fixture
@@ -71,3 +75,26 @@ def test_unlocked_session_expires_7_days_after_its_last_slot(
     cancel_expired_sessions()
 
     assert organiser.get_session(session)["status"] == expected_status
+
+
+def test_session_without_options_ends_with_no_restaurant_pending(organiser, session, clock):
+    organiser.vote_and_lock(session)
+    clock.move_to("2027-07-08T18:30Z")
+
+    complete_ended_sessions()
+
+    assert organiser.get_session(session)["isRestaurantPending"] is False
+
+
+@pytest.mark.parametrize(
+    ("now", "expected_count"), [("2027-07-08T17:10Z", 0), ("2027-07-09T16:40Z", 1)]
+)
+def test_organiser_is_asked_once_for_new_times(
+    organiser, session, clock, push_sender, now, expected_count
+):
+    clock.move_to(now)
+
+    request_new_slots()
+    request_new_slots()
+
+    assert len(push_sender.list_messages(organiser, "vote_reminder")) == expected_count

@@ -67,3 +67,9 @@ def test_repeat_invites_the_guest_by_email(organiser, session, lock_mail, mail_s
     organiser.repeat_session(session)
 
     assert [message.subject for message in mail_sender.messages] == ["Léa invited you"]
+
+
+def test_reopening_cancels_the_calendar_event(organiser, session, lock_mail, mail_sender):
+    organiser.post(f"/sessions/{session['id']}/reopen")
+
+    assert "STATUS:CANCELLED" in mail_sender.messages[-1].calendar_file

@@ -20,6 +20,7 @@ def notify_participants(
     body: str,
     actor_id: UUID | None = None,
     recipients: list[Participant] | None = None,
+    calendar_file: str | None = None,
 ) -> None:
     """Notify `recipients`, by default everyone, except `actor_id`, who caused the event."""
     if recipients is None:
@@ -35,7 +36,14 @@ def notify_participants(
         body=body,
     )
     if kind != NotificationKind.ARRIVAL:
-        email_guests(db, session=session, guests=recipients, subject=title, text=body)
+        email_guests(
+            db,
+            session=session,
+            guests=recipients,
+            subject=title,
+            text=body,
+            calendar_file=calendar_file,
+        )
 
 
 def notify_organiser(

@@ -3,6 +3,7 @@
 from uuid import UUID
 
 from sqlalchemy import delete
+from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
 from thirdhalf.core.clock import get_now
@@ -24,39 +25,56 @@ from thirdhalf.sessions.models import (
 from thirdhalf.sessions.titles import format_schedule, format_session_title
 
 
-def count_free_places(session: SportSession, participants: list[Participant]) -> int:
-    """Without a player limit, every participant has a place."""
+def count_vacancies(session: SportSession, participants: list[Participant]) -> int:
+    """Without a player limit, every participant can be confirmed."""
     confirmed_count = sum(item.attendance == Attendance.CONFIRMED for item in participants)
     return (session.max_players or len(participants)) - confirmed_count
 
 
-def request_place(
+def confirm_or_waitlist(
     session: SportSession, participants: list[Participant], participant: Participant
 ) -> None:
-    """Confirm `participant` if a place is free, or else append them to the waitlist."""
-    has_free_place = count_free_places(session, participants) > 0
-    participant.attendance = Attendance.CONFIRMED if has_free_place else Attendance.WAITLISTED
+    """Confirm `participant` if there is a vacancy, or else append them to the waitlist."""
+    has_vacancy = count_vacancies(session, participants) > 0
+    participant.attendance = Attendance.CONFIRMED if has_vacancy else Attendance.WAITLISTED
     participant.waitlist_order = max(item.waitlist_order for item in participants) + 1
 
 
-def assign_places(db: Session, *, session: SportSession, voter_ids: list[UUID]) -> None:
-    """Give the locked slot's voters their places in the order of `voter_ids`, organiser first."""
+def assign_attendance(db: Session, *, session: SportSession, voter_ids: list[UUID]) -> None:
+    """Confirm the locked slot's voters in the order of `voter_ids`, the organiser first."""
     participants = list_participants(db, session_id=session.id)
     voters = [participant for participant in participants if participant.id in voter_ids]
     voters.sort(
         key=lambda voter: (voter.user_id != session.organiser_id, voter_ids.index(voter.id))
     )
     for voter in voters:
-        request_place(session, participants, voter)
+        confirm_or_waitlist(session, participants, voter)
+
+
+def add_slot_vote(db: Session, *, participant: Participant, slot_id: UUID) -> None:
+    statement = insert(SlotVote).values(slot_id=slot_id, participant_id=participant.id)
+    db.execute(statement.on_conflict_do_nothing())
+
+
+def attend_locked_slot(db: Session, *, session: SportSession, participant: Participant) -> None:
+    slot = get_upcoming_locked_slot(db, session=session)
+    # With the vote, reopening and locking the same slot again keeps the participant.
+    add_slot_vote(db, participant=participant, slot_id=slot.id)
+    confirm_or_waitlist(session, list_participants(db, session_id=session.id), participant)
+
+
+def is_awaiting_start(db: Session, *, session: SportSession) -> bool:
+    is_scheduled = session.status in SCHEDULED_STATUSES
+    return is_scheduled and db.get_one(Slot, session.locked_slot_id).start > get_now()
 
 
 def promote_waitlist(db: Session, *, session: SportSession) -> None:
-    if session.status not in SCHEDULED_STATUSES:
+    if not is_awaiting_start(db, session=session):
         return
     participants = list_participants(db, session_id=session.id)
     waitlist = [item for item in participants if item.attendance == Attendance.WAITLISTED]
     waitlist.sort(key=lambda participant: participant.waitlist_order)
-    promoted_participants = waitlist[: count_free_places(session, participants)]
+    promoted_participants = waitlist[: count_vacancies(session, participants)]
     for participant in promoted_participants:
         participant.attendance = Attendance.CONFIRMED
     notify_participants(
@@ -70,7 +88,7 @@ def promote_waitlist(db: Session, *, session: SportSession) -> None:
 
 
 def announce_withdrawal(db: Session, *, session: SportSession, participant: Participant) -> None:
-    """Tell the organiser that `participant`, if confirmed, is about to give up a place."""
+    """Tell the organiser that `participant`, if confirmed, is about to withdraw."""
     if participant.attendance == Attendance.CONFIRMED and session.status in SCHEDULED_STATUSES:
         notify_organiser(
             db,
@@ -100,7 +118,7 @@ def set_attendance(
             db.execute(delete(RestaurantVote).filter_by(participant_id=participant.id))
             promote_waitlist(db, session=session)
         elif participant.attendance in (Attendance.UNANSWERED, Attendance.DECLINED):
-            request_place(session, list_participants(db, session_id=session.id), participant)
+            attend_locked_slot(db, session=session, participant=participant)
     participant.answered_at = get_now()
     publish_vote_change(db, session=session)
 

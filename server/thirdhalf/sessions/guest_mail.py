@@ -1,85 +1,31 @@
-"""Email updates for guests who have confirmed an address."""
-
-from collections.abc import Sequence
-from uuid import UUID, uuid4
-
-from sqlalchemy import (
-    bindparam,
-    select,
-)
 from sqlalchemy.orm import Session
 
-from thirdhalf.core.runtime import get_settings
 from thirdhalf.core.services import MailMessage
-from thirdhalf.core.url_signing import create_link_token, read_link_token
 from thirdhalf.mail.queue import queue_mail
 from thirdhalf.sessions.calendar_file import render_calendar_file
 from thirdhalf.sessions.detail import get_session_detail
-from thirdhalf.sessions.models import GuestSubscription, Participant, SportSession
+from thirdhalf.sessions.guest_subscriptions import (
+    build_subscription_url,
+    list_confirmed_subscriptions,
+)
+from thirdhalf.sessions.models import Participant, SportSession
 from thirdhalf.sessions.personal_links import create_personal_link
-from thirdhalf.sessions.titles import format_session_title
-
-TOKEN_PURPOSE = "guest-subscription"
-
-SELECT_SUBSCRIPTION = select(GuestSubscription).filter_by(participant_id=bindparam("guest_id"))
-
-
-def build_subscription_url(subscription: GuestSubscription, action: str) -> str:
-    token = create_link_token(subscription.id.hex, purpose=TOKEN_PURPOSE)
-    return f"{get_settings().public_base_url}/updates/{token}/{action}"
-
-
-def find_subscription(db: Session, *, guest_id: UUID) -> GuestSubscription | None:
-    return db.scalar(SELECT_SUBSCRIPTION, {"guest_id": guest_id})
-
-
-def list_confirmed_subscriptions(
-    db: Session, *, guest_ids: list[UUID]
-) -> Sequence[GuestSubscription]:
-    return db.scalars(
-        select(GuestSubscription).where(
-            GuestSubscription.participant_id.in_(guest_ids), GuestSubscription.is_confirmed
-        )
-    ).all()
-
-
-def resolve_subscription_token(db: Session, *, token: str) -> GuestSubscription | None:
-    """Return None if the token is authentic but its subscription has ended."""
-    return db.get(GuestSubscription, UUID(read_link_token(token, purpose=TOKEN_PURPOSE)))
-
-
-def set_guest_email(db: Session, *, session: SportSession, guest: Participant, email: str) -> None:
-    """Replace the guest's address and ask its owner to confirm. An empty `email` deletes it."""
-    if previous_subscription := find_subscription(db, guest_id=guest.id):
-        db.delete(previous_subscription)
-        db.flush()
-    if not email:
-        return
-    subscription = GuestSubscription(id=uuid4(), participant_id=guest.id, email=email)
-    db.add(subscription)
-    title = format_session_title(sport=session.sport, spot_name=session.spot_name)
-    message = MailMessage(
-        recipient=email,
-        subject="Confirm your email updates",
-        paragraphs=[
-            f"Confirm to get the final time and any changes for {title}.",
-            "If you didn't ask for this, ignore it and you won't hear from us again.",
-        ],
-        action_label="Confirm updates",
-        action_url=build_subscription_url(subscription, "confirm"),
-    )
-    queue_mail(db, message=message)
 
 
 def email_guests(
-    db: Session, *, session: SportSession, guests: list[Participant], subject: str, text: str
+    db: Session,
+    *,
+    session: SportSession,
+    guests: list[Participant],
+    subject: str,
+    text: str,
+    calendar_file: str | None,
 ) -> None:
-    """Email those of `guests` who have confirmed an address, with the calendar file once locked."""
+    """Email the subscribed `guests`. The event of a locked session replaces `calendar_file`."""
     guest_ids = [guest.id for guest in guests if guest.user_id is None]
     if not guest_ids:
         return
     subscriptions = list_confirmed_subscriptions(db, guest_ids=guest_ids)
-    calendar_file = None
     if subscriptions and session.locked_slot_id is not None:
         detail = get_session_detail(db, session_id=session.id, guest_id=guest_ids[0])
         calendar_file = render_calendar_file(detail).decode()

@@ -8,8 +8,9 @@ from sqlalchemy.orm import Session
 
 from thirdhalf.core.errors import ConflictError, InvalidInputError
 from thirdhalf.core.text import get_comparison_key, normalise_line
+from thirdhalf.sessions.access import require_status
 from thirdhalf.sessions.guest_tokens import add_guest_browser, get_active_guest, list_own_guests
-from thirdhalf.sessions.models import Participant, SportSession
+from thirdhalf.sessions.models import OPEN_STATUSES, Participant, SportSession
 from thirdhalf.sessions.participants import add_participants, announce_arrival
 from thirdhalf.users.models import User
 
@@ -50,6 +51,7 @@ def set_guest_name(db: Session, *, guest: Participant, name: str) -> None:
 
 
 def add_guest(db: Session, *, session: SportSession, display_name: str) -> Participant:
+    require_status(session, *OPEN_STATUSES)
     guest = Participant(session_id=session.id)
     set_guest_name(db, guest=guest, name=parse_guest_name(display_name))
     add_participants(db, session=session, participants=[guest])

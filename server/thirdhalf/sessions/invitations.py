@@ -1,22 +1,21 @@
-"""Members and roles that the organiser assigns."""
+"""Members whom the organiser adds."""
 
 from uuid import UUID
 
 from sqlalchemy import delete, select
 from sqlalchemy.orm import Session
 
-from thirdhalf.core.errors import ConflictError, InvalidInputError
+from thirdhalf.core.errors import InvalidInputError
 from thirdhalf.core.text import isolate_direction
 from thirdhalf.notifications.models import NotificationKind
-from thirdhalf.sessions.access import get_participant, require_status
-from thirdhalf.sessions.announcements import notify_organiser, notify_participants
+from thirdhalf.sessions.access import require_status
+from thirdhalf.sessions.announcements import notify_participants
 from thirdhalf.sessions.events import list_member_ids, publish_vote_change
 from thirdhalf.sessions.models import OPEN_STATUSES, Participant, RemovedMember, SportSession
 from thirdhalf.sessions.participants import add_participants
 from thirdhalf.sessions.titles import format_session_title
 from thirdhalf.users.blocks import select_hidden_user_ids
 from thirdhalf.users.models import Contact, User
-from thirdhalf.users.visibility import IS_LISTED_USER
 
 
 def announce_invitation(db: Session, *, session: SportSession, invitees: list[Participant]) -> None:
@@ -34,6 +33,7 @@ def announce_invitation(db: Session, *, session: SportSession, invitees: list[Pa
 
 def invite_contacts(db: Session, *, session: SportSession, user_ids: list[UUID]) -> None:
     """Add the organiser's contacts as members. An invitation lifts an earlier removal."""
+    require_status(session, *OPEN_STATUSES)
     contact_ids = db.scalars(
         select(Contact.contact_id).where(
             Contact.owner_id == session.organiser_id,
@@ -57,23 +57,4 @@ def invite_contacts(db: Session, *, session: SportSession, user_ids: list[UUID])
         )
     )
     announce_invitation(db, session=session, invitees=invitees)
-    publish_vote_change(db, session=session)
-
-
-def transfer_session(db: Session, *, session: SportSession, participant_id: UUID) -> None:
-    require_status(session, *OPEN_STATUSES)
-    participant = get_participant(db, session_id=session.id, participant_id=participant_id)
-    if participant.user_id is None:
-        raise ConflictError("member_required", f"participant {participant_id} is a guest")
-    select_successor = select(User.id).where(User.id == participant.user_id, IS_LISTED_USER)
-    if not db.scalar(select_successor, {"viewer_id": session.organiser_id}):
-        raise ConflictError("member_required", f"participant {participant_id} is unavailable")
-    session.organiser_id = participant.user_id
-    notify_organiser(
-        db,
-        session=session,
-        kind=NotificationKind.INVITED,
-        title="You're the organiser now",
-        body=format_session_title(sport=session.sport, spot_name=session.spot_name),
-    )
     publish_vote_change(db, session=session)

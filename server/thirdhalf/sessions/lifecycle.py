@@ -11,7 +11,7 @@ from thirdhalf.core.text import isolate_direction
 from thirdhalf.notifications.models import NotificationKind
 from thirdhalf.sessions.access import get_member, list_participants, require_status
 from thirdhalf.sessions.announcements import notify_participants
-from thirdhalf.sessions.attendance import assign_places
+from thirdhalf.sessions.attendance import add_slot_vote, assign_attendance
 from thirdhalf.sessions.events import publish_status_change
 from thirdhalf.sessions.meal import can_decide_restaurant, get_meal_end
 from thirdhalf.sessions.models import (
@@ -27,7 +27,6 @@ from thirdhalf.sessions.models import (
 )
 from thirdhalf.sessions.restaurant_options import get_option, refresh_options
 from thirdhalf.sessions.restaurant_votes import find_sole_leader
-from thirdhalf.sessions.slot_votes import add_slot_vote
 from thirdhalf.sessions.slots import get_slot
 from thirdhalf.sessions.titles import format_schedule, format_session_title
 
@@ -80,7 +79,7 @@ def lock_session(
 
     session.locked_slot_id = slot_id
     clear_vote_deadline(session)
-    assign_places(db, session=session, voter_ids=voter_ids)
+    assign_attendance(db, session=session, voter_ids=voter_ids)
     refresh_options(db, session=session)
     announce_lock(
         db, session=session, slot=slot, actor_id=None if is_automatic else session.organiser_id
@@ -128,6 +127,9 @@ def complete_session(db: Session, *, session: SportSession) -> None:
         leader = find_sole_leader(db, session_id=session.id)
         if leader is not None:
             decide_restaurant(db, session=session, option=leader, actor_id=None)
+    else:
+        # A `locked` session has no options, so nothing remains to be chosen.
+        session.is_restaurant_decided = True
     session.status = SessionStatus.DONE
     publish_status_change(db, session=session)
 

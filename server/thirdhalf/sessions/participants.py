@@ -15,11 +15,15 @@ from thirdhalf.sessions.access import (
     find_member,
     get_display_name,
     get_participant,
-    list_participants,
     require_status,
 )
 from thirdhalf.sessions.announcements import notify_participants
-from thirdhalf.sessions.attendance import announce_withdrawal, promote_waitlist, request_place
+from thirdhalf.sessions.attendance import (
+    announce_withdrawal,
+    attend_locked_slot,
+    is_awaiting_start,
+    promote_waitlist,
+)
 from thirdhalf.sessions.events import publish_removal, publish_vote_change
 from thirdhalf.sessions.models import (
     OPEN_STATUSES,
@@ -46,7 +50,6 @@ def add_participants(
     db: Session, *, session: SportSession, participants: list[Participant]
 ) -> None:
     """Store new members or guests, who have not answered yet."""
-    require_status(session, *OPEN_STATUSES)
     stored_count = db.scalars(
         select(func.count()).where(Participant.session_id == session.id)
     ).one()
@@ -92,7 +95,7 @@ def join_session(
 ) -> Participant:
     """Return the user's membership, created if the session is public or `share_code` matches.
 
-    Joining after the lock also requests a place.
+    A user who joins between the lock and the start is confirmed or waitlisted.
     """
     member = find_member(db, session_id=session.id, user_id=user_id)
     if member is not None:
@@ -101,12 +104,13 @@ def join_session(
     if session.visibility == Visibility.PRIVATE and not has_share_code:
         raise SessionNotFoundError(session.id)
     require_admission(db, session=session, user_id=user_id)
+    require_status(session, *OPEN_STATUSES)
     member = Participant(
         session_id=session.id, user_id=user_id, is_from_discover=not has_share_code
     )
     add_participants(db, session=session, participants=[member])
-    if session.locked_slot_id is not None:
-        request_place(session, list_participants(db, session_id=session.id), member)
+    if is_awaiting_start(db, session=session):
+        attend_locked_slot(db, session=session, participant=member)
     announce_arrival(db, session=session, participant=member)
     publish_vote_change(db, session=session)
     return member

@@ -15,7 +15,7 @@ from thirdhalf.places.time_zones import convert_to_utc, convert_to_wall_time
 from thirdhalf.sessions.access import list_participants
 from thirdhalf.sessions.creation import create_session
 from thirdhalf.sessions.events import publish_vote_change
-from thirdhalf.sessions.guest_mail import list_confirmed_subscriptions
+from thirdhalf.sessions.guest_subscriptions import list_confirmed_subscriptions
 from thirdhalf.sessions.guest_tokens import SELECT_OWN_GUESTS, hash_token
 from thirdhalf.sessions.invitations import announce_invitation
 from thirdhalf.sessions.models import (

@@ -90,6 +90,7 @@ class JoinRequest(Schema):
 
 class SlotSelection(Schema):
     slot_ids: list[UUID] = Field(max_length=100, description="The voter's whole slot set.")
+    is_declined: bool = Field(default=False, description="With no slotIds: no slot works.")
 
 
 class SlotVotesRequest(SlotSelection):

@@ -67,12 +67,6 @@ MARK_FULL_SLOTS = (
 )
 
 
-def add_slot_vote(db: Session, *, participant: Participant, slot_id: UUID) -> None:
-    statement = insert(SlotVote).values(slot_id=slot_id, participant_id=participant.id)
-    db.execute(statement.on_conflict_do_nothing())
-    participant.attendance = Attendance.UNANSWERED
-
-
 def announce_full_slots(db: Session, *, session: SportSession, actor_id: UUID | None) -> None:
     """Notify the organiser of each slot that has reached `max_players` for the first time."""
     full_slot_ids = execute_statement(
@@ -90,10 +84,24 @@ def announce_full_slots(db: Session, *, session: SportSession, actor_id: UUID | 
         )
 
 
+def reset_full_slots(db: Session, *, session: SportSession) -> None:
+    """After a change of `max_players`, let each slot that is below it be announced again."""
+    db.execute(
+        update(Slot)
+        .where(Slot.session_id == session.id, (session.max_players or 0) > VOTE_COUNT)
+        .values(was_full=False)
+    )
+
+
 def set_slot_votes(
-    db: Session, *, session: SportSession, participant: Participant, slot_ids: list[UUID]
+    db: Session,
+    *,
+    session: SportSession,
+    participant: Participant,
+    slot_ids: list[UUID],
+    is_declined: bool = False,
 ) -> None:
-    """Replace the participant's votes on future slots."""
+    """Replace the votes on future slots. With none, `is_declined` means that no slot works."""
     require_status(session, SessionStatus.VOTING)
     slots = execute_statement(
         db,
@@ -107,9 +115,11 @@ def set_slot_votes(
         message = f"session {session.id} has no slot {min(unknown_ids)}"
         raise InvalidInputError("slot_not_found", message, field="slotIds")
 
-    if any(slot.is_future and slot.is_chosen for slot in slots):
-        participant.attendance = Attendance.UNANSWERED
-        if session.max_players is not None:
-            announce_full_slots(db, session=session, actor_id=participant.user_id)
+    has_vote = any(slot.is_future and slot.is_chosen for slot in slots)
+    participant.attendance = (
+        Attendance.DECLINED if is_declined and not has_vote else Attendance.UNANSWERED
+    )
+    if has_vote and session.max_players is not None:
+        announce_full_slots(db, session=session, actor_id=participant.user_id)
     participant.answered_at = get_now()
     publish_vote_change(db, session=session)

@@ -1,7 +1,7 @@
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import exists, select
+from sqlalchemy import exists, select, update
 from sqlalchemy.orm import Session
 
 from thirdhalf.core.clock import get_now
@@ -9,23 +9,30 @@ from thirdhalf.core.errors import ConflictError, InvalidInputError, NotFoundErro
 from thirdhalf.places.time_zones import convert_to_utc, convert_to_wall_time
 from thirdhalf.sessions.access import require_status
 from thirdhalf.sessions.events import publish_vote_change
-from thirdhalf.sessions.models import SessionStatus, Slot, SlotVote, SportSession
+from thirdhalf.sessions.models import (
+    Attendance,
+    Participant,
+    SessionStatus,
+    Slot,
+    SlotVote,
+    SportSession,
+)
 from thirdhalf.sessions.request_schemas import MAX_FUTURE_SLOT_COUNT, SlotInput
 
 MAX_PLANNING_PERIOD = timedelta(days=5 * 365)
 
 
-def resolve_slot_start(*, local_start: datetime, time_zone: str, field: str) -> datetime:
-    """Return the UTC start of a new slot. `field` is the path reported for an invalid one."""
-    subject = f"localStart {local_start.isoformat()} in {time_zone}"
+def resolve_future_time(*, wall_time: datetime, time_zone: str, field: str) -> datetime:
+    """Return the UTC instant of `wall_time`. `field` is the path reported for an invalid one."""
+    subject = f"{field} {wall_time.isoformat()} in {time_zone}"
     past_error = InvalidInputError("slot_in_past", f"{subject} is in the past", field=field)
     local_now = convert_to_wall_time(get_now(), time_zone)
     # The range check precedes the conversion, which overflows in the years 1 and 9999.
-    if local_start <= local_now:
+    if wall_time <= local_now:
         raise past_error
-    if local_start > local_now + MAX_PLANNING_PERIOD:
+    if wall_time > local_now + MAX_PLANNING_PERIOD:
         raise InvalidInputError("slot_too_far", f"{subject} is over 5 years ahead", field=field)
-    start = convert_to_utc(local_start, time_zone)
+    start = convert_to_utc(wall_time, time_zone)
     if start is None:
         raise InvalidInputError("slot_time_skipped", f"{subject} does not exist", field=field)
     # In a repeated hour, a later wall time can still be a past instant.
@@ -51,8 +58,8 @@ def add_slots(db: Session, *, session: SportSession, slot_inputs: list[SlotInput
     future_starts = {slot.start for slot in existing_slots if slot.start > get_now()}
     for index, slot_input in enumerate(slot_inputs):
         field = f"slots.{index}.localStart"
-        start = resolve_slot_start(
-            local_start=slot_input.local_start, time_zone=session.time_zone, field=field
+        start = resolve_future_time(
+            wall_time=slot_input.local_start, time_zone=session.time_zone, field=field
         )
         if start in future_starts:
             message = f"another slot has localStart {slot_input.local_start.isoformat()}"
@@ -62,6 +69,12 @@ def add_slots(db: Session, *, session: SportSession, slot_inputs: list[SlotInput
     if len(future_starts) > MAX_FUTURE_SLOT_COUNT:
         message = f"{len(future_starts)} future slots exceed the limit of {MAX_FUTURE_SLOT_COUNT}"
         raise InvalidInputError("too_many_slots", message, field="slots")
+    # "I can't make any of these" did not cover the new slots.
+    db.execute(
+        update(Participant)
+        .filter_by(session_id=session.id, attendance=Attendance.DECLINED)
+        .values(attendance=Attendance.UNANSWERED)
+    )
     publish_vote_change(db, session=session)
 
 

@@ -1,4 +1,4 @@
-"""Periodic status transitions."""
+"""The periodic tasks of sessions."""
 
 from collections.abc import Callable
 from datetime import timedelta
@@ -9,14 +9,18 @@ from sqlalchemy import ColumnElement, and_, exists, func, select
 from thirdhalf.core.celery_app import register_periodic_task
 from thirdhalf.core.clock import get_now
 from thirdhalf.core.database import open_transaction
+from thirdhalf.notifications.creation import create_notifications
+from thirdhalf.notifications.models import NotificationKind
 from thirdhalf.sessions.access import get_session_for_update
 from thirdhalf.sessions.lifecycle import cancel_session, complete_session
 from thirdhalf.sessions.models import SCHEDULED_STATUSES, SessionStatus, Slot, SportSession
 from thirdhalf.sessions.notification_emails import email_unread_notifications
 from thirdhalf.sessions.reminders import store_due_reminders
+from thirdhalf.sessions.titles import format_session_title
 from thirdhalf.sessions.vote_deadlines import apply_vote_deadline, send_deadline_reminder
 
 UNLOCKED_SESSION_TIMEOUT = timedelta(days=7)
+NEW_SLOTS_REQUEST_WINDOW = timedelta(hours=3)
 
 
 def apply_transition(*, condition: ColumnElement[bool], transition: Callable[..., None]) -> None:
@@ -42,6 +46,31 @@ def complete_ended_sessions() -> None:
         condition=and_(SportSession.status.in_(SCHEDULED_STATUSES), has_ended),
         transition=complete_session,
     )
+
+
+@register_periodic_task(interval_seconds=600)
+def request_new_slots() -> None:
+    """Notify the organiser once when the last slot of an unlocked session has passed."""
+    last_start = func.max(Slot.start)
+    with open_transaction() as db:
+        rows = db.execute(
+            select(SportSession, last_start)
+            .join(Slot, Slot.session_id == SportSession.id)
+            .where(SportSession.status == SessionStatus.VOTING)
+            .group_by(SportSession.id)
+            .having(last_start.between(get_now() - NEW_SLOTS_REQUEST_WINDOW, get_now()))
+        ).all()
+        for session, start in rows:
+            title = format_session_title(sport=session.sport, spot_name=session.spot_name)
+            create_notifications(
+                db,
+                user_ids=[session.organiser_id],
+                kind=NotificationKind.VOTE_REMINDER,
+                session_id=session.id,
+                title="Offer new times",
+                body=f"All the times for {title} have passed",
+                event_key=f"slots-passed:{session.id}:{start.isoformat()}",
+            )
 
 
 @register_periodic_task(interval_seconds=600)

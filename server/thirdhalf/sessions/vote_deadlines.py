@@ -12,7 +12,7 @@ from thirdhalf.sessions.events import publish_vote_change
 from thirdhalf.sessions.lifecycle import clear_vote_deadline, lock_session
 from thirdhalf.sessions.models import SessionStatus, Slot, SlotVote, SportSession
 from thirdhalf.sessions.request_schemas import VoteDeadlineRequest
-from thirdhalf.sessions.slots import list_slots, resolve_slot_start
+from thirdhalf.sessions.slots import list_slots, resolve_future_time
 from thirdhalf.sessions.titles import format_session_title
 from thirdhalf.sessions.vote_reminders import notify_unanswered
 
@@ -23,8 +23,8 @@ def set_vote_deadline(db: Session, *, session: SportSession, request: VoteDeadli
     require_status(session, SessionStatus.VOTING)
     clear_vote_deadline(session)
     if request.local_deadline is not None:
-        deadline = resolve_slot_start(
-            local_start=request.local_deadline, time_zone=session.time_zone, field="localDeadline"
+        deadline = resolve_future_time(
+            wall_time=request.local_deadline, time_zone=session.time_zone, field="localDeadline"
         )
         if deadline >= list_slots(db, session_id=session.id)[-1].start:
             message = "localDeadline is not before the start of the last slot"

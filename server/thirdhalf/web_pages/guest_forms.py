@@ -16,7 +16,7 @@ from thirdhalf.core.rate_limits import (
 from thirdhalf.core.schemas import Schema
 from thirdhalf.sessions.access import require_status
 from thirdhalf.sessions.attendance import set_own_attendance
-from thirdhalf.sessions.guest_mail import set_guest_email
+from thirdhalf.sessions.guest_subscriptions import set_guest_email
 from thirdhalf.sessions.guest_tokens import get_active_guest, list_own_guests
 from thirdhalf.sessions.guests import NameChange, identify_guest
 from thirdhalf.sessions.models import Participant, SessionStatus, SportSession
@@ -74,11 +74,13 @@ class SlotVotesForm(NamedGuestForm):
         return super().resolve_guest(db, session, guest_token)
 
     def apply_changes(self, db: Session, session: SportSession, guest: Participant) -> None:
-        set_slot_votes(db, session=session, participant=guest, slot_ids=self.slot_ids)
-        if not self.slot_ids:
-            set_own_attendance(
-                db, session=session, participant=guest, is_attending=not self.is_declined
-            )
+        set_slot_votes(
+            db,
+            session=session,
+            participant=guest,
+            slot_ids=self.slot_ids,
+            is_declined=self.is_declined,
+        )
 
 
 class AttendanceForm(NamedGuestForm):

@@ -9,7 +9,7 @@ from sqlalchemy.orm import Session
 
 from thirdhalf.core.database import open_transaction
 from thirdhalf.sessions import personal_links
-from thirdhalf.sessions.guest_mail import resolve_subscription_token
+from thirdhalf.sessions.guest_subscriptions import resolve_subscription_token
 from thirdhalf.sessions.guest_tokens import add_guest_browser
 from thirdhalf.sessions.models import Participant, SportSession
 from thirdhalf.web_pages.guest_cookie import GuestToken, set_guest_cookie

@@ -8,8 +8,8 @@ from sqlalchemy.orm import Session
 
 from thirdhalf.core.clock import get_now
 from thirdhalf.sessions.detail import get_session_detail
-from thirdhalf.sessions.guest_mail import find_subscription
 from thirdhalf.sessions.guest_merging import create_merge_token
+from thirdhalf.sessions.guest_subscriptions import find_subscription
 from thirdhalf.sessions.guest_tokens import find_last_guest_name, get_active_guest, list_own_guests
 from thirdhalf.sessions.models import (
     OPEN_STATUSES,

@@ -43,9 +43,10 @@ export function useAddGuestMutation(sessionId) {
 /** Stores a guest's slots. With no slot, the guest can't make any of them. */
 export function useGuestSlotVotesMutation(sessionId, guestId) {
   return useSessionMutation(slotIds =>
-    slotIds.length > 0
-      ? participantApi.setGuestSlotVotes(sessionId, guestId, { slotIds })
-      : participantApi.setGuestAttendance(sessionId, guestId, { attending: false }),
+    participantApi.setGuestSlotVotes(sessionId, guestId, {
+      slotIds,
+      isDeclined: slotIds.length === 0,
+    }),
   );
 }
 

@@ -39,7 +39,7 @@ export function useAnnouncedMutation(mutationFn, options) {
 }
 
 export function useUpdateSettingsMutation(sessionId) {
-  return useSessionMutation(body => organiserApi.updateSessionSettings(sessionId, body));
+  return useAnnouncedMutation(body => organiserApi.updateSessionSettings(sessionId, body));
 }
 
 export function useChangeTimeMutation(sessionId) {

@@ -33,12 +33,14 @@ export function useOptimisticDecline(session) {
   const target = { type: 'slotVotes', targetId: session.id };
   const entry = useSelector(state => selectPartition(state, target)[0]);
   const isDeclined = entry
-    ? entry.payload.attending === false
+    ? Boolean(entry.payload.isDeclined)
     : getViewer(session).attendance === 'declined';
 
   return {
     isDeclined,
     toggleDecline: () =>
-      dispatch(partitionReplaced({ ...target, payload: { chosenIds: [], attending: isDeclined } })),
+      dispatch(
+        partitionReplaced({ ...target, payload: { chosenIds: [], isDeclined: !isDeclined } }),
+      ),
   };
 }

@@ -2,7 +2,6 @@
 import { getErrorMessage } from '../../api/errorMessages';
 import { showFailureToast } from '../../components/Toast';
 import { entryRemoved } from '../../services/queueSlice';
-import { setAttendance } from '../participant/participantApi';
 import { setRestaurantVote } from '../restaurant/restaurantApi';
 import { setSlotVotes } from './sessionApi';
 import { getSessionKey, storeSession } from './sessionCache';
@@ -21,9 +20,7 @@ const createVoteHandler = send => ({
 // A request carries the voter's whole choice, so a duplicate changes nothing on the server.
 export const VOTE_QUEUE_HANDLERS = {
   slotVotes: createVoteHandler(({ targetId, payload }) =>
-    'attending' in payload
-      ? setAttendance(targetId, { attending: payload.attending })
-      : setSlotVotes(targetId, { slotIds: payload.chosenIds }),
+    setSlotVotes(targetId, { slotIds: payload.chosenIds, isDeclined: payload.isDeclined }),
   ),
   restaurantVote: createVoteHandler(({ targetId, payload }) =>
     setRestaurantVote(targetId, { optionId: payload.chosenIds[0] ?? null }),

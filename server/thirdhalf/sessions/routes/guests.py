@@ -39,7 +39,13 @@ def set_guest_slot_votes(
     with open_transaction() as db:
         session = get_organised_session(db, session_id=session_id, user_id=user.id)
         guest = get_guest(db, session_id=session_id, participant_id=participant_id)
-        set_slot_votes(db, session=session, participant=guest, slot_ids=body.slot_ids)
+        set_slot_votes(
+            db,
+            session=session,
+            participant=guest,
+            slot_ids=body.slot_ids,
+            is_declined=body.is_declined,
+        )
         return get_session_detail(db, session_id=session_id, user_id=user.id)
 
 

@@ -5,7 +5,7 @@ from fastapi import APIRouter, Depends
 from thirdhalf.auth.dependencies import CurrentUser
 from thirdhalf.core.database import open_reader, open_transaction
 from thirdhalf.core.guess_limit import limit_share_code_guesses
-from thirdhalf.sessions import invitations, participants
+from thirdhalf.sessions import invitations, participants, transfer
 from thirdhalf.sessions.access import (
     SessionNotFoundError,
     get_member,
@@ -84,7 +84,7 @@ def invite_contacts(session_id: UUID, body: InvitationRequest, user: CurrentUser
 def transfer_session(session_id: UUID, body: TransferRequest, user: CurrentUser) -> SessionDetail:
     with open_transaction() as db:
         session = get_organised_session(db, session_id=session_id, user_id=user.id)
-        invitations.transfer_session(db, session=session, participant_id=body.participant_id)
+        transfer.transfer_session(db, session=session, participant_id=body.participant_id)
         return get_session_detail(db, session_id=session_id, user_id=user.id)
 
 

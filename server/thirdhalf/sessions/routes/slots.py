@@ -36,5 +36,11 @@ def set_slot_votes(session_id: UUID, body: SlotVotesRequest, user: CurrentUser) 
     with open_transaction() as db:
         session = get_session_for_update(db, session_id=session_id)
         member = join_session(db, session=session, user_id=user.id, share_code=body.share_code)
-        slot_votes.set_slot_votes(db, session=session, participant=member, slot_ids=body.slot_ids)
+        slot_votes.set_slot_votes(
+            db,
+            session=session,
+            participant=member,
+            slot_ids=body.slot_ids,
+            is_declined=body.is_declined,
+        )
         return get_session_detail(db, session_id=session_id, user_id=user.id)
