@@ -39,10 +39,11 @@ class NearestFirstSelect:
     """The statements for the first and the later pages of a select of sessions."""
 
     def __init__(self, statement: AnySelect) -> None:
+        # With the id as a second key, PostgreSQL sorts all matches instead of scanning the index.
         self.first_page = (
             statement.add_columns(DISTANCE.label("distance"))
-            .order_by("distance", SportSession.id)
-            .limit(bindparam("row_count"))
+            .order_by("distance")
+            .fetch(bindparam("row_count"), with_ties=True)
         )
         boundary = tuple_(bindparam("boundary_distance"), bindparam("boundary_id"))
         self.later_page = self.first_page.where(tuple_(DISTANCE, SportSession.id) > boundary)
@@ -56,7 +57,8 @@ class NearestFirstSelect:
             statement = self.later_page
             boundary_distance, boundary_id = decode_distance_cursor(page_query.cursor)
             parameters.update(boundary_distance=boundary_distance, boundary_id=boundary_id)
-        rows = execute_statement(db, statement, row_count=page_query.limit + 1, **parameters).all()
+        result = execute_statement(db, statement, row_count=page_query.limit + 1, **parameters)
+        rows = sorted(result, key=lambda row: (row.distance, row.id))
         if len(rows) <= page_query.limit:
             return rows, None
         last_row = rows[page_query.limit - 1]

@@ -50,16 +50,11 @@ SEARCH_TEXT = remove_accents(
 )
 
 Index(
-    "ix_sessions_discover_location",
+    "ix_sessions_discover",
     SPOT_LOCATION,
-    postgresql_using="gist",
-    postgresql_where=IS_DISCOVERABLE,
-)
-Index(
-    "ix_sessions_discover_search_text",
     SEARCH_TEXT.label("search_text"),
-    postgresql_using="gin",
-    postgresql_ops={"search_text": "gin_trgm_ops"},
+    postgresql_using="gist",
+    postgresql_ops={"search_text": "gist_trgm_ops(siglen=256)"},
     postgresql_where=IS_DISCOVERABLE,
 )
 Index("ix_slots_start", Slot.start)

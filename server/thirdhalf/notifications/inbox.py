@@ -49,9 +49,16 @@ def publish_inbox_change(db: Session, *, user_ids: Iterable[UUID]) -> None:
 
 
 def mark_notifications_read(db: Session, *conditions: ColumnElement[bool], user_id: UUID) -> None:
+    # Locking in order of id prevents a deadlock with the erasure of an account.
+    unread_ids = (
+        select(Notification.id)
+        .where(Notification.user_id == user_id, ~Notification.is_read, *conditions)
+        .order_by(Notification.id)
+        .with_for_update()
+    )
     changed_user_ids = db.scalars(
         update(Notification)
-        .where(Notification.user_id == user_id, ~Notification.is_read, *conditions)
+        .where(Notification.id.in_(unread_ids))
         .values(is_read=True, email_due_at=None)
         .returning(Notification.user_id)
     )

@@ -11,6 +11,8 @@ from thirdhalf.places.search_statements import select_prefix_matches, select_typ
 MIN_QUERY_LENGTH = 2
 MIN_SWAP_WORD_LENGTH = 4
 MIN_TYPO_SIMILARITY = 0.35
+# Applies to venues and parks in a search without a position.
+TYPO_FREE_PREFIX_LENGTH = 3
 
 # The setting lasts for the connection, because a reader has no transaction to scope it to.
 SET_TYPO_THRESHOLD = select(
@@ -42,7 +44,11 @@ def search_spots(db: Session, *, query: str, lat: float | None, lon: float | Non
     rows = execute_statement(db, statement, **parameters, **patterns).all()
     if not rows:
         execute_statement(db, SET_TYPO_THRESHOLD)
-        statement = select_typo_matches(has_origin=has_origin)
-        swap_patterns = build_swap_patterns(words)
-        rows = execute_statement(db, statement, **parameters, swap_patterns=swap_patterns).all()
+        rows = execute_statement(
+            db,
+            select_typo_matches(has_origin=has_origin),
+            **parameters,
+            start_pattern=f"% {words[0][:TYPO_FREE_PREFIX_LENGTH]}%",
+            swap_patterns=build_swap_patterns(words),
+        ).all()
     return [Spot(**row._asdict()) for row in rows]

@@ -22,7 +22,6 @@ from sqlalchemy import (
     func,
     null,
     select,
-    true,
     union_all,
 )
 
@@ -89,8 +88,10 @@ def select_typo_matches(*, has_origin: bool) -> AnySelect:
     similarity = func.floor(func.word_similarity(SEARCH_KEY, Place.search_name) * 5)
     # Two swapped letters change four trigrams, so similarity underrates the most common typo.
     matches_swap = Place.search_text.like(any_(bindparam("swap_patterns", type_=ARRAY(Text))))
+    # Similarity alone excludes few index pages.
+    is_in_scope = IS_NEARBY if has_origin else Place.search_text.like(bindparam("start_pattern"))
     candidates = select_candidates(
-        and_(Place.search_text.op("%>")(SEARCH_KEY), IS_NEARBY if has_origin else true()),
+        and_(is_in_scope, Place.search_text.op("%>")(SEARCH_KEY)),
         select(Place.id)
         .where(Place.search_name.op("%>")(SEARCH_KEY))
         .order_by(matches_swap.desc(), similarity.desc(), POPULATION.desc()),

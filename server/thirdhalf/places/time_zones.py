@@ -1,11 +1,21 @@
 """Time zone of a coordinate, and conversion between its wall time and UTC."""
 
 from datetime import UTC, datetime
+from functools import cache
+from importlib.resources import files
 from zoneinfo import ZoneInfo
 
 from tzfpy import get_tz
 
 from thirdhalf.core.clock import get_now
+
+
+@cache
+def read_country_codes() -> dict[str, str]:
+    """Return the ISO 3166 country code of each time zone that has one."""
+    table = (files("tzdata") / "zoneinfo" / "zone.tab").read_text(encoding="utf-8")
+    rows = [line.split("\t") for line in table.splitlines() if not line.startswith("#")]
+    return {time_zone: country_code for country_code, _, time_zone, *_ in rows}
 
 
 def find_time_zone(*, lat: float, lon: float) -> str:
