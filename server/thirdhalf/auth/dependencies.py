@@ -1,17 +1,23 @@
 from typing import Annotated
+from uuid import UUID
 
 from fastapi import Depends
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
+from sqlalchemy.orm import Session
 
-from thirdhalf.auth.tokens import AuthenticatedUser, authenticate_token
+from thirdhalf.auth.tokens import (
+    AuthenticatedUser,
+    authenticate_login,
+    authenticate_token,
+    read_login_id,
+)
 from thirdhalf.core.errors import ForbiddenError
 
 bearer_scheme = HTTPBearer(auto_error=False)
+Credentials = Annotated[HTTPAuthorizationCredentials | None, Depends(bearer_scheme)]
 
 
-def get_signed_in_user(
-    credentials: Annotated[HTTPAuthorizationCredentials | None, Depends(bearer_scheme)],
-) -> AuthenticatedUser:
+def get_signed_in_user(credentials: Credentials) -> AuthenticatedUser:
     return authenticate_token(credentials.credentials if credentials else "")
 
 
@@ -19,11 +25,24 @@ def get_signed_in_user(
 SignedInUser = Annotated[AuthenticatedUser, Depends(get_signed_in_user)]
 
 
-async def get_current_user(user: SignedInUser) -> AuthenticatedUser:
+def require_profile(user: SignedInUser) -> AuthenticatedUser:
     if user.display_name is None:
         raise ForbiddenError("profile_incomplete", "displayName must be set with PATCH /me first")
     return user
 
 
 # A user who has finished profile setup and can therefore be shown to others.
-CurrentUser = Annotated[AuthenticatedUser, Depends(get_current_user)]
+CurrentUser = Annotated[AuthenticatedUser, Depends(require_profile)]
+
+
+async def get_login_id(credentials: Credentials) -> UUID:
+    return read_login_id(credentials.credentials if credentials else "")
+
+
+# The login that an authentic token names. It may be revoked: pass it to `get_current_user`.
+LoginId = Annotated[UUID, Depends(get_login_id)]
+
+
+def get_current_user(db: Session, login_id: UUID) -> AuthenticatedUser:
+    """The checks of `CurrentUser`, without a dependency's own thread switch and connection."""
+    return require_profile(authenticate_login(db, login_id))

@@ -1,7 +1,7 @@
 """Bearer tokens. Each is a JWT that references a `Login` row."""
 
 from dataclasses import dataclass
-from datetime import timedelta
+from datetime import datetime, timedelta
 from uuid import UUID
 
 import jwt
@@ -36,6 +36,7 @@ class AuthenticatedUser:
     id: UUID
     login_id: UUID
     display_name: str | None
+    last_used_at: datetime
 
 
 def load_signing_key() -> jwt.Key:
@@ -64,17 +65,22 @@ def read_login_id(token: str) -> UUID:
     return UUID(claims["jti"])
 
 
-def authenticate_token(token: str) -> AuthenticatedUser:
-    login_id = read_login_id(token)
-    now = get_now()
-    with open_reader() as db:
-        user_row = execute_statement(db, SELECT_LOGIN_USER, login_id=login_id).one_or_none()
-    if user_row is None or now - user_row.last_used_at > LOGIN_IDLE_TIMEOUT:
+def authenticate_login(db: Session, login_id: UUID) -> AuthenticatedUser:
+    user_row = execute_statement(db, SELECT_LOGIN_USER, login_id=login_id).first()
+    if user_row is None or get_now() - user_row.last_used_at > LOGIN_IDLE_TIMEOUT:
         raise UnauthorizedError("invalid_token", "bearer token is revoked or expired")
-    if now - user_row.last_used_at > LAST_USE_RESOLUTION:
+    return AuthenticatedUser(**user_row._asdict(), login_id=login_id)
+
+
+def authenticate_token(token: str) -> AuthenticatedUser:
+    """Authenticate on a connection of its own, and postpone the login's idle timeout."""
+    login_id = read_login_id(token)
+    with open_reader() as db:
+        user = authenticate_login(db, login_id)
+    if get_now() - user.last_used_at > LAST_USE_RESOLUTION:
         with open_transaction() as db:
-            db.execute(update(Login).where(Login.id == login_id).values(last_used_at=now))
-    return AuthenticatedUser(id=user_row.id, login_id=login_id, display_name=user_row.display_name)
+            db.execute(update(Login).where(Login.id == login_id).values(last_used_at=get_now()))
+    return user
 
 
 def revoke_token(db: Session, *, login_id: UUID) -> None:

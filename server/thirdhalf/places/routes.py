@@ -2,7 +2,8 @@ from typing import Annotated
 
 from fastapi import APIRouter, Depends, Query
 
-from thirdhalf.auth.dependencies import get_signed_in_user
+from thirdhalf.auth.dependencies import LoginId, get_signed_in_user
+from thirdhalf.auth.tokens import authenticate_login
 from thirdhalf.core.clock import get_now
 from thirdhalf.core.database import open_reader
 from thirdhalf.core.schemas import Latitude, Longitude
@@ -10,20 +11,22 @@ from thirdhalf.places import search
 from thirdhalf.places.schemas import LocalTime, SpotList
 from thirdhalf.places.time_zones import convert_to_wall_time, find_time_zone, format_time_zone
 
-router = APIRouter(prefix="/places", tags=["places"], dependencies=[Depends(get_signed_in_user)])
+router = APIRouter(prefix="/places", tags=["places"])
 
 
 @router.get("")
 def search_spots(
     query: Annotated[str, Query(max_length=100)],
+    login_id: LoginId,
     lat: Latitude | None = None,
     lon: Longitude | None = None,
 ) -> SpotList:
     with open_reader() as db:
+        authenticate_login(db, login_id)
         return SpotList(items=search.search_spots(db, query=query, lat=lat, lon=lon))
 
 
-@router.get("/local-time")
+@router.get("/local-time", dependencies=[Depends(get_signed_in_user)])
 def get_local_time(lat: Latitude, lon: Longitude) -> LocalTime:
     time_zone = find_time_zone(lat=lat, lon=lon)
     return LocalTime(
