@@ -3,7 +3,13 @@ from datetime import datetime, timedelta
 from functools import partial
 from zoneinfo import ZoneInfo
 
-from opening_hours import OpeningHours, State, UnknownCountryError, validate
+# The type stubs omit the exceptions.
+from opening_hours import (  # type: ignore[attr-defined]
+    OpeningHours,
+    State,
+    UnknownCountryError,
+    validate,
+)
 
 from thirdhalf.places.models import Place
 from thirdhalf.places.time_zones import read_country_codes
