@@ -57,14 +57,14 @@ def create_api_instance(*, api_url, environment, log_directory):
 
 
 def create_celery_worker(*, name, environment, log_directory):
-    log_path = log_directory / f"{name}.log"
-    return ServerProcess(
+    worker = ServerProcess(
         build_python_command(f"{WORKER_COMMAND} --hostname {name}"),
-        log_path=log_path,
-        is_ready=lambda: f"{name} ready." in log_path.read_text(),
+        log_path=log_directory / f"{name}.log",
+        is_ready=lambda: worker.has_logged(f"{name} ready."),
         env=environment,
         cwd=SERVER_DIRECTORY,
     )
+    return worker
 
 
 @contextmanager

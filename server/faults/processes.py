@@ -39,9 +39,16 @@ class ServerProcess:
 
     def start(self):
         with self.log_path.open("a") as log:
+            self.skip_existing_log()
             self.process = subprocess.Popen(
                 self.command, stdout=log, stderr=log, start_new_session=True, **self.popen_options
             )
+
+    def skip_existing_log(self):
+        self.log_offset = self.log_path.stat().st_size
+
+    def has_logged(self, text):
+        return text.encode() in self.log_path.read_bytes()[self.log_offset :]
 
     def wait_until_ready(self):
         wait_until(lambda: self.process.poll() is not None or self.is_ready())

@@ -1,6 +1,8 @@
+import signal
 import statistics
 import time
 
+import psutil
 import pytest
 
 from faults.api_client import post_guest_vote
@@ -85,13 +87,29 @@ def test_every_worker_schedules_and_runs_tasks_afterwards(simulate_outage, deplo
     with simulate_outage():
         # Longer than the shortest task interval, so each scheduler fails to publish.
         time.sleep(17)
-    log_offsets = {worker.log_path: worker.log_path.stat().st_size for worker in deployment.workers}
+    workers = deployment.workers
+    for worker in workers:
+        worker.skip_existing_log()
 
-    def has_every_worker_logged(text):
-        return all(text in path.read_bytes()[offset:] for path, offset in log_offsets.items())
+    assert wait_until(lambda: all(worker.has_logged("Sending due task") for worker in workers))
+    assert wait_until(lambda: all(worker.has_logged("succeeded in") for worker in workers))
 
-    assert wait_until(lambda: has_every_worker_logged(b"Sending due task"))
-    assert wait_until(lambda: has_every_worker_logged(b"succeeded in"))
+
+def test_worker_with_an_unacknowledged_task_reconnects(deployment, member, session):
+    worker = deployment.workers[0]
+    # A task stays unacknowledged until a pool process accepts it.
+    children = psutil.Process(worker.process.pid).children()
+    for child in children:
+        child.suspend()
+    worker.skip_existing_log()
+    wait_until(lambda: member.send_message(session, "Hi") and worker.has_logged("received"))
+
+    with deployment.redis.simulate_crash():
+        wait_until(lambda: worker.has_logged("Connection to broker lost"))
+        worker.skip_existing_log()
+        worker.send_signal(signal.SIGCONT)
+
+    assert wait_until(lambda: worker.has_logged("Connected to redis"), timeout_seconds=20)
 
 
 def test_notification_from_the_outage_alerts_afterwards(

@@ -36,6 +36,9 @@ def configure_celery(settings: Settings) -> None:
             "socket_timeout": BROKER_TIMEOUT_SECONDS,
             # A request must not wait for Redis: periodic tasks find the work that was not queued.
             "max_retries": 0,
+            # Periodic tasks need no redelivery, and kombu 5.7 crashes the worker when it tries to
+            # restore an unacknowledged task on a lost connection.
+            "ack_emulation": False,
         },
         broker_connection_max_retries=None,
         task_publish_retry=False,
