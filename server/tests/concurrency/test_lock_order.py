@@ -74,3 +74,18 @@ def test_simultaneous_messages_get_consecutive_sequences(organiser, member, sess
     run_concurrently(*(partial(send_message, sender, session, "Hi") for sender in senders))
 
     assert [item["sequence"] for item in list_messages(member, session)] == [1, 2, 3, 4, 5, 6]
+
+
+def test_account_deletion_and_marking_all_read_both_succeed(organiser, member, session):
+    send_message(organiser, session, "Court 3")
+    organiser.vote_and_lock(session)
+
+    responses = run_behind_row_lock(
+        Notification,
+        get_newest_notification_id(member),
+        lambda: organiser.delete("/me"),
+        lambda: member.post("/notifications/read"),
+    )
+
+    assert list_status_codes(responses) == [204, 204]
+    assert member.get_session(session)["status"] == "cancelled"
