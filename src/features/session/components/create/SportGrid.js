@@ -54,7 +54,7 @@ const useStyles = createStylesHook(colors => ({
     justifyContent: 'space-between',
     gap: spacing.sm,
     minHeight: 116,
-    padding: 14,
+    padding: spacing.md,
     borderRadius: radii.tile,
   },
   iconRow: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
