@@ -2,6 +2,9 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { Image, StyleSheet } from 'react-native';
 
+import { findLoadedUrl, recordLoadedUrl } from '../api/loadedImageUrls';
+import { useIsOffline } from '../services/connectivity';
+
 const FIRST_RETRY_DELAY_MS = 2000;
 const MAX_RETRY_DELAY_MS = 30000;
 
@@ -18,6 +21,7 @@ export function RemoteImage({ url, resizeMode = 'cover', fallback = null }) {
   const queryClient = useQueryClient();
   const [failure, setFailure] = useState({ url: null, count: 0 });
   const [attemptIndex, setAttemptIndex] = useState(0);
+  const sourceUrl = (useIsOffline() && findLoadedUrl(queryClient, url)) || url;
   const hasFailed = failure.url === url;
 
   useEffect(() => {
@@ -36,6 +40,7 @@ export function RemoteImage({ url, resizeMode = 'cover', fallback = null }) {
   }
 
   function handleLoad() {
+    recordLoadedUrl(queryClient, sourceUrl);
     if (failure.url) {
       setFailure({ url: null, count: 0 });
     }
@@ -47,7 +52,7 @@ export function RemoteImage({ url, resizeMode = 'cover', fallback = null }) {
         key={attemptIndex}
         aria-hidden
         accessibilityIgnoresInvertColors
-        source={{ uri: url, cache: 'force-cache' }}
+        source={{ uri: sourceUrl, cache: 'force-cache' }}
         resizeMode={resizeMode}
         style={StyleSheet.absoluteFill}
         onError={handleError}

@@ -2,6 +2,7 @@ import { QueryClient, QueryClientProvider, useQuery } from '@tanstack/react-quer
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Image, Text } from 'react-native';
 
+import { OfflineContext } from '../services/connectivity';
 import { RemoteImage } from './RemoteImage';
 
 const EXPIRED_URL = 'http://localhost/media/1?expires=1000';
@@ -57,4 +58,21 @@ it('removes the fallback once a retry has loaded', async () => {
   fireEvent(getImage(), 'load');
 
   expect(screen.queryByText('Unavailable')).toBeNull();
+});
+
+it('uses the URL that loaded earlier while offline', () => {
+  const queryClient = new QueryClient();
+  const buildImage = (url, isOffline) => (
+    <QueryClientProvider client={queryClient}>
+      <OfflineContext value={isOffline}>
+        <RemoteImage url={url} />
+      </OfflineContext>
+    </QueryClientProvider>
+  );
+  render(buildImage(VALID_URL, false));
+  fireEvent(getImage(), 'load');
+
+  screen.rerender(buildImage(RENEWED_URL, true));
+
+  expect(getImage().props.source.uri).toBe(VALID_URL);
 });

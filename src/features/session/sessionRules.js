@@ -47,7 +47,7 @@ export const getUnansweredParticipants = session =>
   );
 
 /** Returns the `players` and the `waitlist` that result if the organiser locks `slot`. */
-export function previewLineUp(session, slot, addsOwnVote) {
+export function previewAttendance(session, slot, addsOwnVote) {
   const organiserId = session.viewerParticipantId;
   const isOrganiserPlaying = addsOwnVote || slot.voterIds.includes(organiserId);
   const voterIds = isOrganiserPlaying

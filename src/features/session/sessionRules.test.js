@@ -1,4 +1,4 @@
-import { previewLineUp } from './sessionRules';
+import { previewAttendance } from './sessionRules';
 
 const SESSION = {
   maxPlayers: 2,
@@ -10,8 +10,8 @@ it.each([
   ['keeps the vote order', ['noor', 'sam'], false, ['noor', 'sam'], []],
   ['puts the organiser first', ['noor', 'sam', 'lea'], false, ['lea', 'noor'], ['sam']],
   ["adds the organiser's vote", ['noor', 'sam'], true, ['lea', 'noor'], ['sam']],
-])('the line-up preview %s', (description, voterIds, addsOwnVote, playerIds, waitlistIds) => {
-  const { players, waitlist } = previewLineUp(SESSION, { voterIds }, addsOwnVote);
+])('the attendance preview %s', (description, voterIds, addsOwnVote, playerIds, waitlistIds) => {
+  const { players, waitlist } = previewAttendance(SESSION, { voterIds }, addsOwnVote);
 
   expect(players.map(({ id }) => id)).toEqual(playerIds);
   expect(waitlist.map(({ id }) => id)).toEqual(waitlistIds);

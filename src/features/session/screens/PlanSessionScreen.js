@@ -36,7 +36,7 @@ export function PlanSessionScreen({ navigation }) {
   const changeDraft = changes => dispatch(draftChanged(changes));
 
   function changeSpot(nextSpot) {
-    // The server's verdict on the slots applied to the previous spot's time zone.
+    // The validation errors of the slots applied to the previous spot's time zone.
     mutation.reset();
     changeDraft({ spot: nextSpot });
   }

@@ -1,7 +1,7 @@
 import { Notice } from '../../../../components/Notice';
 import { SwitchRow } from '../../../../components/SwitchRow';
 import { formatNames } from '../../../../utils/text';
-import { previewLineUp } from '../../sessionRules';
+import { previewAttendance } from '../../sessionRules';
 
 function formatGroup(label, participants) {
   const names = participants.map(participant => participant.displayName);
@@ -10,7 +10,7 @@ function formatGroup(label, participants) {
 
 /** Who plays and who waits if `slot` is locked, with the offer to add the organiser's vote. */
 export function LockPreview({ session, slot, addsOwnVote, onAddsOwnVoteChange }) {
-  const { players, waitlist } = previewLineUp(session, slot, addsOwnVote);
+  const { players, waitlist } = previewAttendance(session, slot, addsOwnVote);
   const lines = [formatGroup('Playing', players), formatGroup('Waitlist', waitlist)].filter(
     Boolean,
   );
