@@ -1,5 +1,7 @@
 """API entry point: `uvicorn --factory thirdhalf.main:create_production_app`."""
 
+import gc
+
 from fastapi import APIRouter, FastAPI
 from fastapi.middleware.gzip import GZipMiddleware
 from pydantic.alias_generators import to_camel
@@ -33,6 +35,9 @@ from thirdhalf.web_pages.information_routes import router as information_page_ro
 from thirdhalf.web_pages.rendering import static_files
 from thirdhalf.web_pages.session_routes import router as session_page_router
 from thirdhalf.web_pages.unsubscribe_routes import router as unsubscribe_page_router
+
+# Above the allocations of one response, so that most objects are freed before a collection.
+GC_ALLOCATION_THRESHOLD = 10_000
 
 api_router = APIRouter(responses={"4XX": {"model": ErrorBody}})
 api_router.include_router(health_router)
@@ -80,4 +85,9 @@ def create_app(settings: Settings, services: Services) -> FastAPI:
 
 def create_production_app() -> FastAPI:
     settings = Settings()
-    return create_app(settings, create_production_services(settings))
+    app = create_app(settings, create_production_services(settings))
+    # A full collection would otherwise traverse every imported module while requests wait.
+    gc.collect()
+    gc.freeze()
+    gc.set_threshold(GC_ALLOCATION_THRESHOLD)
+    return app
