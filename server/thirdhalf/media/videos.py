@@ -8,7 +8,6 @@ from typing import Any, BinaryIO
 
 from av import AudioStream, Packet, VideoFrame, VideoStream
 from av.container import OutputContainer
-from PIL import Image
 
 from thirdhalf.media.audio import AudioTranscoder
 from thirdhalf.media.containers import measure_duration, open_input, open_output
@@ -87,13 +86,6 @@ def save_poster(frame: VideoFrame, output_directory: Path) -> None:
     scale = min(1, max(MAX_THUMBNAIL_SIZE) / max(frame.width, frame.height))
     poster = frame.to_image(width=ceil(frame.width * scale), height=ceil(frame.height * scale))
     save_thumbnail(poster.rotate(frame.rotation, expand=True), output_directory)
-
-
-def create_poster(frame: VideoFrame) -> Image.Image:
-    """Scale during the conversion to RGB, so that no full-size copy is allocated."""
-    scale = min(1, max(MAX_THUMBNAIL_SIZE) / max(frame.width, frame.height))
-    width, height = (max(1, round(edge * scale)) for edge in (frame.width, frame.height))
-    return frame.to_image(width=width, height=height).rotate(frame.rotation, expand=True)
 
 
 def convert_video(source: BinaryIO, output_directory: Path) -> Media:
