@@ -43,6 +43,12 @@ def test_swapped_letters_rank_the_intended_word_above_a_nearer_similar_one(organ
     assert search_names(organiser, "padle", **ORIGIN) == ["Padel Centre", "Paddington Green"]
 
 
+def test_search_without_a_location_tolerates_a_typo(organiser):
+    create_place("Töölönlahden puisto", kind=PlaceKind.PARK)
+
+    assert search_names(organiser, "Toolonlahdne") == ["Töölönlahden puisto"]
+
+
 def test_town_ranks_above_many_nearer_venues_in_it(organiser):
     create_place("Paris", kind=PlaceKind.TOWN, meters_north=5000, population=2_000_000)
     for index in range(60):

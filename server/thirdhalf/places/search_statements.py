@@ -31,6 +31,7 @@ from thirdhalf.places.models import IS_SPOT, IS_TOWN, Place
 
 MAX_RESULT_COUNT = 12
 MAX_NEAREST_CANDIDATE_COUNT = 48
+MAX_PREFIX_CANDIDATE_COUNT = 300
 NEARBY_RADIUS_METERS = 50_000
 # Ranks a distant venue or park like a town of this size.
 DEFAULT_POPULATION = 10_000
@@ -45,12 +46,28 @@ def match_prefixes(column: SQLColumnExpression[str], word_count: int) -> ColumnE
     return and_(*(column.like(bindparam(f"pattern_{index}")) for index in range(word_count)))
 
 
-def select_candidates(spot_condition: ColumnElement[bool], best_towns: AnySelect) -> AnySelect:
-    nearest_spots = select(Place.id).where(IS_SPOT, spot_condition).order_by(DISTANCE)
-    candidate_ids: CompoundSelect[str] = union_all(
-        nearest_spots.limit(inline_number(MAX_NEAREST_CANDIDATE_COUNT)),
-        best_towns.where(IS_TOWN).limit(inline_number(MAX_RESULT_COUNT)),
+def select_nearest_spots(
+    *conditions: ColumnElement[bool], limit: int = MAX_NEAREST_CANDIDATE_COUNT
+) -> AnySelect:
+    return (
+        select(Place.id).where(IS_SPOT, *conditions).order_by(DISTANCE).limit(inline_number(limit))
     )
+
+
+def select_similar_spots(*, has_origin: bool) -> AnySelect:
+    """Similarity alone excludes few index pages, so a radius or a prefix bounds the scan."""
+    if has_origin:
+        return select_nearest_spots(IS_NEARBY, Place.search_text.op("%>")(SEARCH_KEY))
+    has_prefix = Place.search_text.like(bindparam("start_pattern"))
+    prefix_matches = select_nearest_spots(has_prefix, limit=MAX_PREFIX_CANDIDATE_COUNT)
+    spots = prefix_matches.add_columns(Place.search_text).subquery()
+    similar_spots = select(spots.c.id).where(spots.c.search_text.op("%>")(SEARCH_KEY))
+    return similar_spots.limit(inline_number(MAX_NEAREST_CANDIDATE_COUNT))
+
+
+def select_candidates(spots: AnySelect, best_towns: AnySelect) -> AnySelect:
+    towns = best_towns.where(IS_TOWN).limit(inline_number(MAX_RESULT_COUNT))
+    candidate_ids: CompoundSelect[str] = union_all(spots, towns)
     columns = (Place.id, Place.kind, Place.name, Place.locality, Place.lat, Place.lon)
     return select(*columns).where(Place.id.in_(candidate_ids))
 
@@ -74,7 +91,7 @@ def select_prefix_matches(*, word_count: int, has_origin: bool) -> AnySelect:
     # A partial word counts in the name only: large cities have hundreds of other names.
     is_strong_match = matches_name | Place.search_text.contains(SEARCH_KEY)
     candidates = select_candidates(
-        match_prefixes(Place.search_text, word_count),
+        select_nearest_spots(match_prefixes(Place.search_text, word_count)),
         select(Place.id).where(is_strong_match).order_by(POPULATION.desc()),
     )
     is_exact = Place.search_name == SEARCH_KEY
@@ -88,10 +105,8 @@ def select_typo_matches(*, has_origin: bool) -> AnySelect:
     similarity = func.floor(func.word_similarity(SEARCH_KEY, Place.search_name) * 5)
     # Two swapped letters change four trigrams, so similarity underrates the most common typo.
     matches_swap = Place.search_text.like(any_(bindparam("swap_patterns", type_=ARRAY(Text))))
-    # Similarity alone excludes few index pages.
-    is_in_scope = IS_NEARBY if has_origin else Place.search_text.like(bindparam("start_pattern"))
     candidates = select_candidates(
-        and_(is_in_scope, Place.search_text.op("%>")(SEARCH_KEY)),
+        select_similar_spots(has_origin=has_origin),
         select(Place.id)
         .where(Place.search_name.op("%>")(SEARCH_KEY))
         .order_by(matches_swap.desc(), similarity.desc(), POPULATION.desc()),
