@@ -4,7 +4,6 @@ const PACKAGES_TO_TRANSFORM = [
   '@notifee',
   '@react-navigation',
   '@reduxjs',
-  '@shopify',
   'immer',
   'plist',
   'react-redux',

@@ -1,5 +1,6 @@
 import { useEffect, useImperativeHandle, useRef } from 'react';
 
+import { readDeviceState } from './deviceState';
 import { createMediaFile } from './mediaFiles';
 
 const FRAME_SIZE = { width: 480, height: 640 };
@@ -39,7 +40,7 @@ async function captureVideo(recorder, maxDurationSec) {
   return createMediaFile(file, { type: 'video', durationSec, ...FRAME_SIZE });
 }
 
-export function CameraView({ ref }) {
+export function CameraView({ ref, onError }) {
   const canvasRef = useRef(null);
   const recorderRef = useRef(null);
 
@@ -49,6 +50,12 @@ export function CameraView({ ref }) {
     const timer = setInterval(() => drawFrame(canvas), FRAME_INTERVAL_MS);
     return () => clearInterval(timer);
   }, []);
+
+  useEffect(() => {
+    if (!readDeviceState('hasCamera', true)) {
+      onError(new Error('device.hasCamera is false'));
+    }
+  }, [onError]);
 
   useImperativeHandle(ref, () => ({
     takePhoto: () => capturePhoto(canvasRef.current),

@@ -24,6 +24,10 @@ test('session and direct chat', async ({ seededApp: app }) => {
   await longPress(app.getByRole('group', { name: 'new tube' }));
   await captureState(app, 'chat/message-menu');
   await closeSheet(app);
+  await longPress(app.getByRole('group', { name: 'Losers pay' }));
+  await pressButton(app, 'Delete');
+  await captureState(app, 'chat/message-delete-sheet');
+  await closeSheet(app);
   await goBack(app);
   await pressRow(app, /^Sam/);
   await fillField(app, 'Message', "Yes! I'll ask Noor and Tom, and book the same court as before");

@@ -24,3 +24,10 @@ test('home outage', async ({ seededApp: app }) => {
   const captureLoadingAndError = await startOutage(app, /^\/sessions$/);
   await captureLoadingAndError('home/list');
 });
+
+test('render error', async ({ emptyApp: app }) => {
+  await app.route(/sessions\?period/, route => route.fulfill({ json: { items: [{ id: '1' }] } }));
+  await app.reload();
+  await app.getByText('Something went wrong').waitFor();
+  await captureState(app, 'home/render-error');
+});

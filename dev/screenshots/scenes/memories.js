@@ -64,6 +64,8 @@ test('video', async ({ openSession, organiser, session }) => {
   await pressButton(app, 'Use video');
   await pressRow(app, 'Video by Léa');
   await captureState(app, 'memories/viewer-video');
+  await app.locator('video').evaluate(video => video.setAttribute('src', 'data:,'));
+  await captureState(app, 'memories/viewer-video-error');
   await pressButton(app, 'Options for this memory');
   await pressButton(app, 'Delete memory');
   await captureState(app, 'memories/delete-sheet');
@@ -91,4 +93,11 @@ test('comments outage', async ({ seededApp: app }) => {
   await pressRow(app, 'Photo by Tom');
   await pressButton(app, '3 comments');
   await captureLoadingAndError('memories/comments');
+});
+
+test('missing camera', async ({ openSession, organiser, session }) => {
+  const app = await openSession(organiser, session, { deviceState: { hasCamera: false } });
+  await pressButton(app, 'Memories');
+  await openCamera(app);
+  await captureState(app, 'memories/camera-error');
 });

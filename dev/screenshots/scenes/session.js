@@ -128,3 +128,11 @@ test('session outage', async ({ seededApp: app }) => {
   await pressRow(app, 'Next up');
   await captureLoadingAndError('session/detail');
 });
+
+test('passed slots', async ({ openSession, organiser, session }) => {
+  const app = await openSession(organiser, session);
+  await goBack(app);
+  await app.clock.setSystemTime(session.slots[1].start);
+  await pressRow(app, session.spotName);
+  await captureState(app, 'session/slots-passed');
+});

@@ -56,3 +56,10 @@ test('inbox outage', async ({ seededApp: app }) => {
   await pressButton(app, 'Notification settings');
   await captureLoadingAndError('settings/notifications');
 });
+
+test('blocked users outage', async ({ seededApp: app }) => {
+  const captureLoadingAndError = await startOutage(app, /blocks$/);
+  await openSettings(app);
+  await pressRow(app, 'Blocked users');
+  await captureLoadingAndError('settings/blocked-users');
+});
