@@ -35,3 +35,7 @@ def test_migrations_match_the_models(settings, capsys):
     command.check(config)
 
     assert "No new upgrade operations detected" in capsys.readouterr().out
+
+
+def test_json_response_is_not_cached(organiser):
+    assert organiser.get("/me").headers["cache-control"] == "no-store"

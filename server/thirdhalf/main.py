@@ -11,6 +11,7 @@ from thirdhalf.account_data.routes import router as account_data_router
 from thirdhalf.auth.routes import router as auth_router
 from thirdhalf.chat.routes import router as chat_router
 from thirdhalf.core.body_limit import BodyLimitMiddleware
+from thirdhalf.core.cache_control import NoStoreMiddleware
 from thirdhalf.core.error_handlers import ErrorBody, add_error_handlers
 from thirdhalf.core.health import router as health_router
 from thirdhalf.core.log_redaction import configure_log_redaction
@@ -67,7 +68,7 @@ def create_app(settings: Settings, services: Services) -> FastAPI:
     configure_runtime(settings, services)
     app = FastAPI(
         title="Third Half",
-        version="0.1.0",
+        version="1.0.0",
         # The documentation pages load scripts from a third party.
         docs_url=None,
         redoc_url=None,
@@ -75,6 +76,7 @@ def create_app(settings: Settings, services: Services) -> FastAPI:
     )
     add_error_handlers(app, render_error=render_error)
     app.add_middleware(BodyLimitMiddleware)
+    app.add_middleware(NoStoreMiddleware)
     app.add_middleware(GZipMiddleware, compresslevel=5)
     app.include_router(api_router)
     app.include_router(page_router)

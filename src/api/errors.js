@@ -17,7 +17,7 @@ export function isRetryableError(error) {
 }
 
 export function getErrorCode(error) {
-  return isNetworkError(error) ? 'network_error' : error.response?.data?.code;
+  return isNetworkError(error) ? 'network_error' : (error.response?.data ?? error).code;
 }
 
 /** Returns the error codes by dotted field path, such as `slots.0.localStart`. */

@@ -52,7 +52,7 @@ export function createQueryPersistence({ queryClient, storage }) {
 
   return {
     /** Restores the stored cache if it belongs to `userId`, then saves each change. */
-    async start(userId) {
+    async restoreCache(userId) {
       stopSaving();
       const [unsubscribe, restoration] = persistQueryClient({
         queryClient,
@@ -68,7 +68,7 @@ export function createQueryPersistence({ queryClient, storage }) {
       queryClient.invalidateQueries({ refetchType: 'none' });
     },
 
-    erase() {
+    eraseCache() {
       stopSaving();
       return persister.removeClient();
     },

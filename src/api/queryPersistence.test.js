@@ -18,7 +18,7 @@ async function startApp(userId = 'user-1') {
   await jest.advanceTimersByTimeAsync(3000);
   const queryClient = createQueryClient();
   const persistence = createQueryPersistence({ queryClient, storage });
-  await persistence.start(userId);
+  await persistence.restoreCache(userId);
   return { queryClient, persistence };
 }
 
@@ -86,7 +86,7 @@ it('drops the oldest query when the cache is full', async () => {
 it('does not complete a pending save after erase', async () => {
   const { persistence } = await startAppWithSession();
 
-  await persistence.erase();
+  await persistence.eraseCache();
 
   expect(await getDataAfterRestart()).toBeUndefined();
 });

@@ -21,14 +21,14 @@ import { Touchable } from './Touchable';
 const OPEN_DURATION_MS = 360;
 const CLOSE_DURATION_MS = 200;
 const DISMISS_DISTANCE = 80;
-const SPRING_IN = {
+const SLIDE_IN_ANIMATION = {
   from: { translateY: 600 },
   to: { translateY: 0 },
   easing: Easing.bezier(0.2, 1, 0.3, 1),
 };
 
 /**
- * The app's only modal. Its children are mounted while it is open, so their state resets.
+ * A modal sheet. Its children are mounted while it is open, so their state resets.
  * iOS presents one modal at a time: open the next one, or the share sheet, from `onHidden`.
  */
 export function BottomSheet({ isVisible, onClose, onHidden, children }) {
@@ -42,7 +42,7 @@ export function BottomSheet({ isVisible, onClose, onHidden, children }) {
   return (
     <Modal
       isVisible={isVisible}
-      animationIn={isMotionReduced ? 'fadeIn' : SPRING_IN}
+      animationIn={isMotionReduced ? 'fadeIn' : SLIDE_IN_ANIMATION}
       animationOut={isMotionReduced ? 'fadeOut' : 'slideOutDown'}
       animationInTiming={OPEN_DURATION_MS}
       animationOutTiming={CLOSE_DURATION_MS}

@@ -21,8 +21,10 @@ export function RemoteImage({ url, resizeMode = 'cover', fallback = null }) {
   const queryClient = useQueryClient();
   const [failure, setFailure] = useState({ url: null, count: 0 });
   const [attemptIndex, setAttemptIndex] = useState(0);
-  const sourceUrl = (useIsOffline() && findLoadedUrl(queryClient, url)) || url;
   const hasFailed = failure.url === url;
+  // Offline, attempts alternate between the URL that the image cache may hold and the current one.
+  const usesLoadedUrl = useIsOffline() && attemptIndex % 2 === 0;
+  const sourceUrl = (usesLoadedUrl && findLoadedUrl(queryClient, url)) || url;
 
   useEffect(() => {
     if (hasFailed) {

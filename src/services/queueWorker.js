@@ -13,7 +13,6 @@ const MAX_RETRY_DELAY_MS = 10000;
  * @property {(response: object, context: object) => void} onSuccess
  * @property {(error: Error, entry: QueueEntry, context: object) => void} onFinalFailure
  *   Must remove the entry or set its `errorCode`.
- * @property {(entry: QueueEntry) => number} [getMaxAttemptCount] Unlimited by default.
  */
 
 /**
@@ -42,9 +41,7 @@ export function startQueueWorker({ store, persistor, queryClient, services, hand
     try {
       response = await handler.send(entry, context);
     } catch (error) {
-      job.failureCount += 1;
-      const isLastAttempt = job.failureCount === handler.getMaxAttemptCount?.(entry);
-      if (findEntry(job) && (isLastAttempt || !isRetryableError(error))) {
+      if (findEntry(job) && !isRetryableError(error)) {
         handler.onFinalFailure(error, entry, context);
       }
       return Boolean(findEntry(job));
@@ -88,7 +85,6 @@ export function startQueueWorker({ store, persistor, queryClient, services, hand
           partitionKey,
           entryId: entry.id,
           controller: new AbortController(),
-          failureCount: 0,
           retryDelayMs: INITIAL_RETRY_DELAY_MS,
         };
         jobs.set(partitionKey, job);

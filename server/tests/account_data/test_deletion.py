@@ -66,7 +66,7 @@ def test_done_session_stays_done(organiser, stranger, clock):
     assert stranger.get_session(session)["status"] == "done"
 
 
-def test_vacated_place_goes_to_the_waitlist(organiser, member, stranger):
+def test_vacancy_goes_to_the_waitlist(organiser, member, stranger):
     members = [member, stranger]
     session = schedule_session(organiser, "2027-01-11T19:00:00", members=members, maxPlayers=2)
 
@@ -131,3 +131,12 @@ def test_interrupted_erasure_is_completed(organiser, member, session, clock):
     repeat_pending_erasures()
 
     assert member.get_session(session)["status"] == "cancelled"
+
+
+def test_notification_about_a_similar_name_stays(organiser, member, guest, session):
+    guest.set_slot_votes(session, "Noor B", [0])
+
+    member.delete("/me")
+
+    notifications = organiser.get("/notifications").json()["items"]
+    assert [notification["title"] for notification in notifications] == ["Noor B joined"]

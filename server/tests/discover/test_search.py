@@ -45,3 +45,12 @@ def test_town_name_matches_the_sessions_around_it(stranger, query, expected_name
 
 def test_sport_filter_matches_the_whole_name(stranger):
     assert list_spot_names(stranger, sport="tennis") == ["Töölön kenttä"]
+
+
+def test_nearest_of_two_towns_with_one_name_is_searched(stranger):
+    create_place("Valencia", kind=PlaceKind.TOWN, population=800_000)
+    create_place("Valencia", kind=PlaceKind.TOWN, population=1_600_000, meters_north=900_000)
+
+    spot_names = list_spot_names(stranger, query="valencia", lat=SPOT_LAT, lon=SPOT_LON)
+
+    assert spot_names == ["Töölön kenttä"]

@@ -1,4 +1,4 @@
-"""Deletion without the app. An emailed link stands in for every way of signing in."""
+"""Deletion without the app. An emailed link authenticates the user of any identity provider."""
 
 from datetime import timedelta
 from uuid import UUID

@@ -5,15 +5,12 @@ from uuid import UUID
 from sqlalchemy import delete, func, select
 from sqlalchemy.orm import Session
 
-from thirdhalf.core.text import isolate_direction
 from thirdhalf.mail.models import QueuedMail
 from thirdhalf.notifications.inbox import delete_notifications
-from thirdhalf.notifications.models import Notification, NotificationKind
+from thirdhalf.notifications.models import Notification
 from thirdhalf.sessions.models import GuestSubscription, Participant
+from thirdhalf.sessions.titles import NAMED_TITLE_TEMPLATES, format_named_title
 from thirdhalf.users.models import User
-
-# The titles of these kinds, and the subjects of their emails, begin with a player's name.
-NAMING_KINDS = (NotificationKind.ARRIVAL, NotificationKind.INVITED, NotificationKind.PLAYER_LEFT)
 
 
 def erase_mentions(db: Session, *, user: User, session_ids: list[UUID]) -> None:
@@ -23,13 +20,12 @@ def erase_mentions(db: Session, *, user: User, session_ids: list[UUID]) -> None:
         return
 
     # Mail has no `actor_id`, and neither has a notification from the user's time as a guest.
-    name_prefix = f"{isolate_direction(user.display_name)} "
+    titles = [format_named_title(kind, user.display_name) for kind in NAMED_TITLE_TEMPLATES]
     delete_notifications(
         db,
         Notification.session_id.in_(session_ids),
-        Notification.kind.in_(NAMING_KINDS),
         Notification.actor_id.is_(None),
-        Notification.title.startswith(name_prefix, autoescape=True),
+        Notification.title.in_(titles),
     )
     participant_emails = (
         select(func.coalesce(User.email, GuestSubscription.email))
@@ -38,8 +34,4 @@ def erase_mentions(db: Session, *, user: User, session_ids: list[UUID]) -> None:
         .where(Participant.session_id.in_(session_ids))
     )
     subject = QueuedMail.message["subject"].astext
-    db.execute(
-        delete(QueuedMail).where(
-            recipient.in_(participant_emails), subject.startswith(name_prefix, autoescape=True)
-        )
-    )
+    db.execute(delete(QueuedMail).where(recipient.in_(participant_emails), subject.in_(titles)))

@@ -134,7 +134,9 @@ def build_public_session(row: AnyRow) -> PublicSession:
 def discover_sessions(db: Session, *, viewer_id: UUID, query: DiscoverQuery) -> PublicSessionPage:
     """Return the nearest sessions first, or the soonest if `query` has no position."""
     condition, search_parameters = (
-        parse_search(db, query=query.query) if query.query else (None, {})
+        parse_search(db, query=query.query, lat=query.lat, lon=query.lon)
+        if query.query
+        else (None, {})
     )
     statement = select_discoverable_sessions(
         has_sport=bool(query.sport),

@@ -36,7 +36,11 @@ WORD = regex.compile(r"[^\s\p{P}]+")
 SELECT_TOWN = (
     select(Place.search_name, Place.lat, Place.lon)
     .where(IS_TOWN, Place.search_name == any_(bindparam("names", type_=ARRAY(Text))))
-    .order_by(Place.population.desc().nulls_last())
+    .order_by(
+        func.length(Place.search_name).desc(),
+        Place.location.op("<->")(bind_point("origin_lat", "origin_lon")),
+        Place.population.desc().nulls_last(),
+    )
     .limit(1)
 )
 IS_IN_TOWN = func.ST_DWithin(SPOT_LOCATION, bind_point("town_lat", "town_lon"), TOWN_RADIUS_METERS)
@@ -60,15 +64,19 @@ def build_patterns(words: list[str], *, prefix: str) -> dict[str, object]:
     return {f"{prefix}_{index}": f"%{word}%" for index, word in enumerate(words)}
 
 
-def find_named_town(db: Session, *, query: str) -> AnyRow | None:
-    """Return the most populous town whose whole name occurs in `query`."""
+def find_named_town(
+    db: Session, *, query: str, lat: float | None, lon: float | None
+) -> AnyRow | None:
+    """Return the town with the longest name in `query`; of several, the nearest or the largest."""
     words = build_search_key(query).split()
     phrases = [" ".join(words[start:end]) for start, end in combinations(range(len(words) + 1), 2)]
     names = [f" {phrase} " for phrase in phrases if len(phrase) >= MIN_TOWN_NAME_LENGTH]
-    return execute_statement(db, SELECT_TOWN, names=names).first()
+    return execute_statement(db, SELECT_TOWN, names=names, origin_lat=lat, origin_lon=lon).first()
 
 
-def parse_search(db: Session, *, query: str) -> tuple[ColumnElement[bool], dict[str, object]]:
+def parse_search(
+    db: Session, *, query: str, lat: float | None, lon: float | None
+) -> tuple[ColumnElement[bool], dict[str, object]]:
     """Return a condition and its parameters.
 
     It matches if each word of `query` is in the sport or spot name, or names a town near the spot.
@@ -76,7 +84,7 @@ def parse_search(db: Session, *, query: str) -> tuple[ColumnElement[bool], dict[
     words = WORD.findall(unicodedata.normalize("NFKC", query))
     if not words:
         return false(), {}
-    town = find_named_town(db, query=query)
+    town = find_named_town(db, query=query, lat=lat, lon=lon)
     town_words = [word for word in words if town and build_search_key(word) in town.search_name]
     other_words = [word for word in words if word not in town_words]
     town_patterns = build_patterns(town_words, prefix="town_word")

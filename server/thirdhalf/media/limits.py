@@ -40,7 +40,7 @@ def check_duration(media_type: MediaType, duration_seconds: float) -> None:
 
 
 def check_pixel_count(media_type: MediaType, pixel_count: int, *, limit: int) -> None:
-    """Call this before decoding: a small file can declare a huge picture."""
+    """Call this before decoding: a small file can declare a huge image."""
     if pixel_count > limit:
-        message = f"picture has {pixel_count} pixels; the limit is {limit}"
+        message = f"image has {pixel_count} pixels; the limit is {limit}"
         raise ContentTooLargeError(f"{media_type}_too_many_pixels", message)

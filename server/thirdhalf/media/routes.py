@@ -19,7 +19,7 @@ from thirdhalf.media.schemas import MediaDetail, build_media_detail
 from thirdhalf.media.upload_form import OPENAPI_REQUEST_BODY, open_upload
 from thirdhalf.media.uploads import store_upload
 
-# A separate pool bounds the memory of decoded pictures and leaves the request threads free.
+# A separate pool bounds the memory of decoded images and leaves the request threads free.
 conversion_executor = ThreadPoolExecutor(max_workers=2, thread_name_prefix="media-conversion")
 
 router = APIRouter(prefix="/media", tags=["media"])

@@ -1,4 +1,4 @@
-"""The operator's decisions."""
+"""Content removal, report dismissal and account suspension."""
 
 from sqlalchemy import update
 from sqlalchemy.orm import Session

@@ -1,4 +1,4 @@
-"""What the operator reads before deciding on a report."""
+"""The listing of reports and their content for the operator."""
 
 from collections.abc import Sequence
 from uuid import UUID

@@ -22,7 +22,7 @@ from thirdhalf.sessions.models import (
     SlotVote,
     SportSession,
 )
-from thirdhalf.sessions.titles import format_schedule, format_session_title
+from thirdhalf.sessions.titles import format_named_title, format_schedule, format_session_title
 
 
 def count_vacancies(session: SportSession, participants: list[Participant]) -> int:
@@ -95,7 +95,9 @@ def announce_withdrawal(db: Session, *, session: SportSession, participant: Part
             session=session,
             actor_id=participant.user_id,
             kind=NotificationKind.PLAYER_LEFT,
-            title=f"{isolate_direction(get_display_name(db, participant))} can't make it",
+            title=format_named_title(
+                NotificationKind.PLAYER_LEFT, get_display_name(db, participant)
+            ),
             body=format_session_title(sport=session.sport, spot_name=session.spot_name),
         )
 

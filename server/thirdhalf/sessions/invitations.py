@@ -6,14 +6,13 @@ from sqlalchemy import delete, select
 from sqlalchemy.orm import Session
 
 from thirdhalf.core.errors import InvalidInputError
-from thirdhalf.core.text import isolate_direction
 from thirdhalf.notifications.models import NotificationKind
 from thirdhalf.sessions.access import require_status
 from thirdhalf.sessions.announcements import notify_participants
 from thirdhalf.sessions.events import list_member_ids, publish_vote_change
 from thirdhalf.sessions.models import OPEN_STATUSES, Participant, RemovedMember, SportSession
 from thirdhalf.sessions.participants import add_participants
-from thirdhalf.sessions.titles import format_session_title
+from thirdhalf.sessions.titles import format_named_title, format_session_title
 from thirdhalf.users.blocks import select_hidden_user_ids
 from thirdhalf.users.models import Contact, User
 
@@ -26,7 +25,7 @@ def announce_invitation(db: Session, *, session: SportSession, invitees: list[Pa
         recipients=invitees,
         actor_id=session.organiser_id,
         kind=NotificationKind.INVITED,
-        title=f"{isolate_direction(organiser_name)} invited you",
+        title=format_named_title(NotificationKind.INVITED, organiser_name),
         body=format_session_title(sport=session.sport, spot_name=session.spot_name),
     )
 

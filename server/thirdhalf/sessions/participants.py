@@ -8,7 +8,6 @@ from thirdhalf.conversations.session_conversations import (
     remove_conversation_member,
 )
 from thirdhalf.core.errors import ConflictError, ForbiddenError
-from thirdhalf.core.text import isolate_direction
 from thirdhalf.notifications.models import NotificationKind
 from thirdhalf.sessions.access import (
     SessionNotFoundError,
@@ -33,7 +32,7 @@ from thirdhalf.sessions.models import (
     Visibility,
 )
 from thirdhalf.sessions.share_codes import parse_share_code
-from thirdhalf.sessions.titles import format_session_title
+from thirdhalf.sessions.titles import format_named_title, format_session_title
 from thirdhalf.users.models import User
 from thirdhalf.users.visibility import IS_LISTED_USER
 
@@ -73,7 +72,7 @@ def announce_arrival(db: Session, *, session: SportSession, participant: Partici
         session=session,
         actor_id=participant.user_id,
         kind=NotificationKind.ARRIVAL,
-        title=f"{isolate_direction(get_display_name(db, participant))} joined",
+        title=format_named_title(NotificationKind.ARRIVAL, get_display_name(db, participant)),
         body=format_session_title(sport=session.sport, spot_name=session.spot_name),
     )
 

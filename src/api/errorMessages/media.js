@@ -1,6 +1,7 @@
 const VIDEO_SIZE_MESSAGE = 'Videos can be up to 100 MB. Trim it or choose another.';
 
 export const MEDIA_MESSAGES = {
+  file_missing: "That file isn't on your phone any more.",
   photo_too_large: 'Photos can be up to 10 MB. Choose a smaller one.',
   photo_too_many_pixels: 'Photos can be up to 25 megapixels, or 50 as JPEG. Choose a smaller one.',
   photo_unsupported: "That file isn't a photo we can open. Use JPEG, PNG, HEIC or WebP.",

@@ -8,7 +8,7 @@ export function startLogin({ token, user }) {
     await services.secureStorage.setToken(token);
     // A response to the previous account can have arrived after its sign-out.
     queryClient.removeQueries({ type: 'inactive' });
-    await queryPersistence.start(user.id);
+    await queryPersistence.restoreCache(user.id);
     setApiToken(token);
     queryClient.setQueryData(getAccountKey(user.id), user);
     dispatch(signedIn(user.id));
@@ -20,7 +20,7 @@ export function endLogin() {
     setApiToken(null);
     dispatch(signedOut());
     queryClient.clear();
-    await Promise.all([queryPersistence.erase(), services.secureStorage.deleteToken()]);
+    await Promise.all([queryPersistence.eraseCache(), services.secureStorage.deleteToken()]);
   };
 }
 
@@ -35,7 +35,7 @@ export function restoreLogin() {
     const token = await services.secureStorage.getToken().catch(() => null);
     if (token) {
       setApiToken(token);
-      await queryPersistence.start(userId);
+      await queryPersistence.restoreCache(userId);
     } else {
       dispatch(signedOut());
     }

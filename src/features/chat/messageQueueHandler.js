@@ -1,7 +1,7 @@
 import { getErrorMessage } from '../../api/errorMessages';
 import { getErrorCode } from '../../api/errors';
 import { showFailureToast } from '../../components/Toast';
-import { getMaxAttemptCount, markEntryFailed, uploadQueuedFile } from '../media/queuedUploads';
+import { markEntryFailed, uploadQueuedFile } from '../media/queuedUploads';
 import { endMembership } from '../session/sessionEvents';
 import { sendMessage } from './chatApi';
 import { insertMessage } from './chatCache';
@@ -19,8 +19,6 @@ export const messageQueueHandler = {
     const mediaId = await uploadQueuedFile(entry, context);
     return sendMessage(targetId, { id, type: payload.file.type, mediaId });
   },
-
-  getMaxAttemptCount,
 
   onSuccess: (message, { queryClient }) => insertMessage(queryClient, message),
 

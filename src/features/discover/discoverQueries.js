@@ -13,7 +13,7 @@ const DISCOVER_KEY = ['discover'];
 /** Lists by distance if the device's position is available, and otherwise by date. */
 export function useDiscoverQuery({ query, sport }) {
   const queryClient = useQueryClient();
-  const { data: position, isPending: isLocating } = usePositionQuery();
+  const { data: position } = usePositionQuery();
   const lat = position?.lat.toFixed(COORDINATE_DECIMAL_COUNT);
   const lon = position?.lon.toFixed(COORDINATE_DECIMAL_COUNT);
 
@@ -21,7 +21,6 @@ export function useDiscoverQuery({ query, sport }) {
     // The key omits the position, so that the cached list stays available offline after a move.
     queryKey: [...DISCOVER_KEY, { query, sport }],
     queryFn: ({ pageParam }) => discoverSessions({ query, sport, lat, lon, cursor: pageParam }),
-    enabled: !isLocating,
     placeholderData: keepPreviousData,
     ...(query && { gcTime: SEARCH_CACHE_TIME_MS }),
     ...cursorPaginationOptions,
@@ -29,7 +28,9 @@ export function useDiscoverQuery({ query, sport }) {
 
   // Must follow `useInfiniteQuery`, whose own effect installs the `queryFn` with the new position.
   useEffect(() => {
-    queryClient.invalidateQueries({ queryKey: DISCOVER_KEY });
+    // An invalidation alone does not restart a first request, which may lack the position.
+    const filters = { queryKey: DISCOVER_KEY };
+    queryClient.cancelQueries(filters).then(() => queryClient.invalidateQueries(filters));
   }, [queryClient, lat, lon]);
 
   return sessionsQuery;

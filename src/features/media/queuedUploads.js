@@ -4,15 +4,8 @@ import { useSelector } from 'react-redux';
 import { getErrorCode } from '../../api/errors';
 import { useIsOffline } from '../../services/connectivity';
 import { entryUpdated } from '../../services/queueSlice';
-import { uploadMedia } from './mediaApi';
 import { selectUploadProgress, uploadEnded, uploadProgressed } from './uploadProgressSlice';
-
-const MAX_UPLOAD_ATTEMPT_COUNT = 10;
-
-/** A file that the system has deleted fails like a network error, and would block its partition. */
-export function getMaxAttemptCount({ payload }) {
-  return payload.file && !payload.mediaId ? MAX_UPLOAD_ATTEMPT_COUNT : Infinity;
-}
+import { uploadStoredFile } from './uploadStoredFile';
 
 /** Resolves to the media id. The entry keeps it, so that a retry does not upload again. */
 export async function uploadQueuedFile({ id, payload }, { dispatch, services, signal }) {
@@ -22,7 +15,7 @@ export async function uploadQueuedFile({ id, payload }, { dispatch, services, si
   const onProgress = progress => dispatch(uploadProgressed({ id, progress }));
   onProgress(0);
   try {
-    const { id: mediaId } = await uploadMedia(services, payload.file, { signal, onProgress });
+    const { id: mediaId } = await uploadStoredFile(services, payload.file, { signal, onProgress });
     dispatch(entryUpdated({ id, payload: { ...payload, mediaId } }));
     return mediaId;
   } finally {

@@ -2,7 +2,7 @@
 import { getErrorMessage } from '../../api/errorMessages';
 import { showFailureToast } from '../../components/Toast';
 import { entryRemoved } from '../../services/queueSlice';
-import { getMaxAttemptCount, markEntryFailed, uploadQueuedFile } from '../media/queuedUploads';
+import { markEntryFailed, uploadQueuedFile } from '../media/queuedUploads';
 import { createComment, createMemory } from './memoryApi';
 import { getCommentsKey, getMemoriesKey, prependCachedItem } from './memoryCache';
 
@@ -16,7 +16,6 @@ export const MEMORY_QUEUE_HANDLERS = {
       const mediaId = await uploadQueuedFile(entry, context);
       return createMemory(entry.targetId, { id: entry.id, mediaId }, context.signal);
     },
-    getMaxAttemptCount,
     onSuccess(memory, { queryClient }) {
       prependCachedItem(queryClient, getMemoriesKey(memory.sessionId), memory);
     },

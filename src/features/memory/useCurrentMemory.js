@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-/** Follows one memory while `memories` change. After its deletion, the next one takes over. */
+/** Tracks one memory while `memories` change. After its deletion, the next one is selected. */
 export function useCurrentMemory(memories, initialId) {
   const [selection, setSelection] = useState({ id: initialId, index: 0 });
   const selectIndex = index => setSelection({ id: memories[index].id, index });

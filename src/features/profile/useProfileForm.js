@@ -18,7 +18,7 @@ function usePhotoDraft(savedUrl) {
     url: upload.variables?.uri ?? (isRemoved ? null : savedUrl),
     // Undefined keeps the saved photo, and null removes it.
     id: upload.data?.id ?? (isRemoved ? null : undefined),
-    remove() {
+    removePhoto() {
       upload.reset();
       setIsRemoved(true);
     },
@@ -47,7 +47,7 @@ export function useProfileForm({ extraChanges } = {}) {
     isSaving: updateMutation.isPending,
     isSaved: updateMutation.isSuccess,
     errorMessage: getErrorMessage(updateMutation.error),
-    save: handleSubmit(values =>
+    saveProfile: handleSubmit(values =>
       updateMutation.mutate({ ...values, photoId: photo.id, ...extraChanges }),
     ),
   };

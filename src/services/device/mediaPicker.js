@@ -1,3 +1,4 @@
+import { Platform } from 'react-native';
 import { launchImageLibrary } from 'react-native-image-picker';
 
 // Keeps the photos of high-resolution cameras below the upload limit of 10 MB.
@@ -30,6 +31,10 @@ export const mediaPicker = {
     // The library never rejects.
     if (errorCode) {
       throw new Error(errorMessage ?? `launchImageLibrary failed with errorCode ${errorCode}`);
+    }
+    // iOS returns an asset without a size for a photo that it could not download from iCloud.
+    if (!didCancel && Platform.OS === 'ios' && !assets[0].fileSize) {
+      throw new Error(`launchImageLibrary wrote no file at ${assets[0].uri}`);
     }
     return didCancel ? null : convertAssetToMediaFile(assets[0]);
   },

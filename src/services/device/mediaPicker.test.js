@@ -48,3 +48,9 @@ it('rejects if the response has an error code', async () => {
 
   await expect(mediaPicker.pickMedia()).rejects.toThrow('errorCode others');
 });
+
+it('rejects a photo that iOS could not download', async () => {
+  launchImageLibrary.mockResolvedValue({ assets: [{ ...ASSET, fileSize: undefined }] });
+
+  await expect(mediaPicker.pickMedia()).rejects.toThrow('wrote no file');
+});

@@ -24,7 +24,7 @@ export function PhotoField({ photo }) {
     label: 'Remove photo',
     icon: 'trash-can-outline',
     isDestructive: true,
-    onPress: photo.remove,
+    onPress: photo.removePhoto,
   };
 
   return (

@@ -24,7 +24,7 @@ export function EditProfileScreen() {
           label="Save"
           disabled={!form.canSave}
           isLoading={form.isSaving}
-          onPress={form.save}
+          onPress={form.saveProfile}
         />
       </ScreenFooter>
       <UnsavedChangesGuard

@@ -50,7 +50,7 @@ export function ProfileSetupScreen() {
           label="Let's play"
           disabled={!form.canSave}
           isLoading={form.isSaving}
-          onPress={form.save}
+          onPress={form.saveProfile}
         />
       </ScreenFooter>
     </Screen>

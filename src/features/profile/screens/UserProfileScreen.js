@@ -12,6 +12,7 @@ import { ScreenHeader } from '../../../components/ScreenHeader';
 import { Skeleton, SkeletonBlock } from '../../../components/Skeleton';
 import { UnavailableState } from '../../../components/UnavailableState';
 import { usePullToRefresh } from '../../../components/usePullToRefresh';
+import { useRefetchOnScreenFocus } from '../../../components/useRefetchOnScreenFocus';
 import { radii, sizes, spacing } from '../../../theme/theme';
 import { selectUserId } from '../../auth/authSlice';
 import { PublicSessionCard } from '../../discover/components/PublicSessionCard';
@@ -63,6 +64,7 @@ export function UserProfileScreen({ route }) {
   const isViewer = useSelector(selectUserId) === userId;
   const profileQuery = useUserProfileQuery(userId);
   const sessionsQuery = useOrganisedSessionsQuery(userId);
+  useRefetchOnScreenFocus(sessionsQuery);
   const refreshControl = usePullToRefresh([profileQuery, sessionsQuery]);
   const profile = isNotFoundError(profileQuery.error) ? null : profileQuery.data;
 

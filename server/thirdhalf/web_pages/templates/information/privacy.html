@@ -14,7 +14,7 @@
     <li><b>What you post:</b> messages, voice messages, photos, videos, likes and comments. We remove location data from every file.</li>
     <li><b>The rest:</b> your contacts, blocks, reports, notifications and their settings, and which chats you've read or muted.</li>
   </ul>
-  <p>The app never reads your address book. It keeps a copy of your sessions and chats on your phone for offline use, and clears it when you sign out.</p>
+  <p>The app never reads your address book. It keeps a copy of your sessions and chats on your phone for offline use, and clears it when you sign out. Photos you have viewed and voice messages you have recorded can stay in the app's storage until you uninstall it.</p>
 </section>
 <section>
   <h2>Your location</h2>

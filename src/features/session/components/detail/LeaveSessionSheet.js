@@ -15,7 +15,7 @@ export function LeaveSessionSheet({ session, isVisible, onClose }) {
     <ConfirmSheet
       isVisible={isVisible}
       title="Leave this session?"
-      message="Your votes are removed and it disappears from your Home."
+      message="Your votes are removed and it disappears from your Home. Your photos and messages stay with the group, so delete any you don't want to leave behind first."
       cancelLabel="Stay"
       confirmLabel="Yes, leave"
       isDestructive
