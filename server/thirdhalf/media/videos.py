@@ -1,4 +1,4 @@
-"""Conversion of videos to MP4. Only picture and sound are copied, so the location is dropped."""
+"""Conversion of videos to MP4. Only video and audio streams are copied, dropping the location."""
 
 from collections.abc import Callable
 from fractions import Fraction
