@@ -5,7 +5,7 @@ import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { radii, spacing } from '../../../theme/theme';
 import { createStylesHook } from '../../../theme/ThemeContext';
-import { formatAge } from '../formatAge';
+import { formatAge } from '../../../utils/formatAge';
 import { getKindStyle } from '../notificationKinds';
 
 export function NotificationRow({ notification, onPress }) {

@@ -5,8 +5,8 @@ import { Avatar } from '../../../../components/Avatar';
 import { HeaderTitle } from '../../../../components/HeaderTitle';
 import { IconButton } from '../../../../components/IconButton';
 import { spacing } from '../../../../theme/theme';
+import { formatAge } from '../../../../utils/formatAge';
 import { useDeleteMemoryMutation } from '../../memoryQueries';
-import { formatAge } from '../../memoryText';
 import { ItemMenuButton } from '../ItemMenuButton';
 import { ProfileLink } from '../ProfileLink';
 
