@@ -26,7 +26,7 @@ async function addPhoto(app) {
   await pressButton(app, 'Use photo');
 }
 
-test("a like and a comment update the counts on another member's device", async ({
+test("acceptance 10: a like and a comment update the counts on another member's device", async ({
   openMemories,
   organiser,
   session,
