@@ -2,6 +2,7 @@
 
 from base64 import urlsafe_b64decode, urlsafe_b64encode
 from collections.abc import Sequence
+from dataclasses import dataclass
 from datetime import datetime
 from typing import Any, Generic, TypeVar
 from uuid import UUID
@@ -15,8 +16,7 @@ from thirdhalf.core.schemas import Schema
 from thirdhalf.core.statements import AnyRow, AnySelect, execute_statement
 
 Item = TypeVar("Item")
-
-CURSOR_ADAPTER = TypeAdapter(tuple[AwareDatetime, UUID])
+SortKey = TypeVar("SortKey")
 
 
 class Page(Schema, Generic[Item]):
@@ -29,17 +29,26 @@ class PageQuery(Schema):
     limit: int = Field(default=20, ge=1, le=100)
 
 
-def encode_cursor(timestamp: datetime, row_id: UUID) -> str:
-    return urlsafe_b64encode(CURSOR_ADAPTER.dump_json((timestamp, row_id))).decode()
+@dataclass(frozen=True)
+class CursorCodec(Generic[SortKey]):
+    """Converts between a cursor and the sort key and id of a page's last row."""
+
+    adapter: TypeAdapter[tuple[SortKey, UUID]]
+    error_message: str
+
+    def encode_cursor(self, sort_key: SortKey, row_id: UUID) -> str:
+        return urlsafe_b64encode(self.adapter.dump_json((sort_key, row_id))).decode()
+
+    def decode_cursor(self, cursor: str) -> tuple[SortKey, UUID]:
+        try:
+            return self.adapter.validate_json(urlsafe_b64decode(cursor))
+        except ValueError as error:
+            raise InvalidInputError("invalid_cursor", self.error_message, field="cursor") from error
 
 
-def decode_cursor(cursor: str) -> tuple[datetime, UUID]:
-    try:
-        return CURSOR_ADAPTER.validate_json(urlsafe_b64decode(cursor))
-    except ValueError as error:
-        raise InvalidInputError(
-            "invalid_cursor", "cursor is not a nextCursor value", field="cursor"
-        ) from error
+TIME_CODEC: CursorCodec[datetime] = CursorCodec(
+    TypeAdapter(tuple[AwareDatetime, UUID]), "cursor is not a nextCursor value"
+)
 
 
 class PagedSelect:
@@ -76,10 +85,12 @@ class PagedSelect:
         statement = self.first_page
         if page_query.cursor:
             statement = self.later_page
-            boundary_time, boundary_id = decode_cursor(page_query.cursor)
+            boundary_time, boundary_id = TIME_CODEC.decode_cursor(page_query.cursor)
             parameters.update(boundary_time=boundary_time, boundary_id=boundary_id)
         rows = execute_statement(db, statement, row_count=page_query.limit + 1, **parameters).all()
         if len(rows) <= page_query.limit:
             return rows, None
         page_rows = rows[:-1]
-        return page_rows, encode_cursor(page_rows[-1].cursor_time, page_rows[-1].cursor_id)
+        return page_rows, TIME_CODEC.encode_cursor(
+            page_rows[-1].cursor_time, page_rows[-1].cursor_id
+        )

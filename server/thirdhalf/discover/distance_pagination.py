@@ -1,6 +1,5 @@
 """Keyset pagination over the distance to a session's spot and the session's id."""
 
-from base64 import urlsafe_b64decode, urlsafe_b64encode
 from collections.abc import Sequence
 from uuid import UUID
 
@@ -12,8 +11,7 @@ from sqlalchemy import (
 )
 from sqlalchemy.orm import Session
 
-from thirdhalf.core.errors import InvalidInputError
-from thirdhalf.core.pagination import PageQuery
+from thirdhalf.core.pagination import CursorCodec, PageQuery
 from thirdhalf.core.statements import (
     AnyRow,
     AnySelect,
@@ -23,16 +21,11 @@ from thirdhalf.discover.models import SPOT_LOCATION
 from thirdhalf.places.geography import ORIGIN
 from thirdhalf.sessions.models import SportSession
 
-CURSOR_ADAPTER = TypeAdapter(tuple[FiniteFloat, UUID])
+DISTANCE_CODEC: CursorCodec[float] = CursorCodec(
+    TypeAdapter(tuple[FiniteFloat, UUID]),
+    "cursor is not the nextCursor of a request with lat and lon",
+)
 DISTANCE = SPOT_LOCATION.op("<->", return_type=Double)(ORIGIN)
-
-
-def decode_distance_cursor(cursor: str) -> tuple[float, UUID]:
-    try:
-        return CURSOR_ADAPTER.validate_json(urlsafe_b64decode(cursor))
-    except ValueError as error:
-        message = "cursor is not the nextCursor of a request with lat and lon"
-        raise InvalidInputError("invalid_cursor", message, field="cursor") from error
 
 
 class NearestFirstSelect:
@@ -55,12 +48,12 @@ class NearestFirstSelect:
         statement = self.first_page
         if page_query.cursor:
             statement = self.later_page
-            boundary_distance, boundary_id = decode_distance_cursor(page_query.cursor)
+            boundary_distance, boundary_id = DISTANCE_CODEC.decode_cursor(page_query.cursor)
             parameters.update(boundary_distance=boundary_distance, boundary_id=boundary_id)
         result = execute_statement(db, statement, row_count=page_query.limit + 1, **parameters)
         rows = sorted(result, key=lambda row: (row.distance, row.id))
         if len(rows) <= page_query.limit:
             return rows, None
         last_row = rows[page_query.limit - 1]
-        cursor = urlsafe_b64encode(CURSOR_ADAPTER.dump_json((last_row.distance, last_row.id)))
-        return rows[: page_query.limit], cursor.decode()
+        cursor = DISTANCE_CODEC.encode_cursor(last_row.distance, last_row.id)
+        return rows[: page_query.limit], cursor
